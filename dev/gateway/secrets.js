@@ -1,0 +1,1 @@
+export const gatewaySecrets = (gatewayUrl) => ({ GATEWAY_URL: gatewayUrl });

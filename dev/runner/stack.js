@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gatewaySecrets } from '../gateway/secrets.js';
+import { loadSample } from '../sample/load.js';
+import { registerSellers, sellerSecrets } from '../sellers/register.js';
+import { answers, launch, waitUntil } from './processes.js';
+import { hostFromFunctions, startSupabase } from './supabase.js';
+
+/**
+ * Starts an instance's Supabase, sample catalogue and fake partners. They stop with this process.
+ * Their addresses and keys are returned, and saved in `stack.json` for tests to read.
+ * @param {import('./instances.js').Instance} instance
+ * @param {{ reset?: boolean, sample?: 'full' | 'small' | 'none' }} [options]
+ */
+export async function startStack(instance, { reset = false, sample = 'full' } = {}) {
+  const fakesUrl = `http://${instance.host}:${instance.fakesPort}`;
+  const fakesFromFunctions = `http://${hostFromFunctions()}:${instance.fakesPort}`;
+  const secrets = {
+    ...sellerSecrets(),
+    ...gatewaySecrets(`${fakesFromFunctions}/gateway`),
+    SETTLE_SECRET: randomUUID(),
+  };
+  const stack = {
+    ...(await startSupabase(instance, { secrets, reset })),
+    fakesUrl,
+    webUrl: `http://localhost:${instance.webPort}`,
+    secrets,
+  };
+
+  const { databaseUrl } = stack;
+  if (sample !== 'none') {
+    await loadSample({ databaseUrl, picturesUrl: `${fakesUrl}/pictures`, size: sample });
+    await registerSellers({ databaseUrl, sellersUrl: `${fakesFromFunctions}/sellers` });
+  }
+
+  launch('node', ['dev/fakes.js'], {
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { FAKES_URL: fakesUrl, FAKES_DB_URL: databaseUrl },
+  });
+  await waitUntil(() => answers(fakesUrl), 'The fake partners did not start.');
+
+  writeFileSync(join(instance.dir, 'stack.json'), JSON.stringify(stack, null, 2));
+  return stack;
+}

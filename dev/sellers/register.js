@@ -1,0 +1,3 @@
+export const sellerSecrets = () => ({});
+
+export async function registerSellers() {}

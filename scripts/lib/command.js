@@ -1,0 +1,12 @@
+/** A fault that the person at the terminal can mend. Its message says how. */
+export class CommandError extends Error {}
+
+/** Runs a command's body, and reports a CommandError as one line with exit code 1. */
+export async function runCommand(body) {
+  try {
+    await body();
+  } catch (error) {
+    console.error(error instanceof CommandError ? error.message : error);
+    process.exitCode = 1;
+  }
+}
