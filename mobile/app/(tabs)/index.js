@@ -1,0 +1,9 @@
+import { Screen, Wordmark } from '../../components/ui';
+
+export default function SearchScreen() {
+  return (
+    <Screen>
+      <Wordmark />
+    </Screen>
+  );
+}

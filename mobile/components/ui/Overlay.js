@@ -1,0 +1,34 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { COLORS } from '../../constants/theme';
+
+/**
+ * The dimmed layer under a sheet or a dialog. The platform's Modal keeps the focus inside, gives
+ * it back afterwards, and reports Back and Escape.
+ */
+export default function Overlay({ open, label, onClose, children }) {
+  if (!open) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View style={styles.layer} onAccessibilityEscape={onClose}>
+        {/* A plain responder, so that the backdrop never takes the keyboard's focus. */}
+        <View
+          testID="backdrop"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: COLORS.scrim },
+});

@@ -1,0 +1,9 @@
+import Text from './Text';
+
+export default function Wordmark({ variant = 'title', ...rest }) {
+  return (
+    <Text variant={variant} {...rest}>
+      Room<Text tone="warm">wren</Text>
+    </Text>
+  );
+}

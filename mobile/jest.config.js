@@ -1,0 +1,22 @@
+const ES_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@gorhom',
+  '@shopify',
+  'standard-navigation',
+  'supercluster',
+  'kdbush',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 };

@@ -1,0 +1,35 @@
+// Stand-ins for the native halves of libraries. Supabase is never mocked: component tests
+// cover what needs no server, and the browser tests cover the rest.
+
+// Loaded before any test turns on fake timers, after which TZDate would extend the fake Date.
+import '@date-fns/tz';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-IE', regionCode: 'IE' }],
+  getCalendars: () => [{ timeZone: 'Europe/Dublin' }],
+}));
+jest.mock('../lib/settings', () => ({
+  SETTINGS: {
+    supabaseUrl: 'http://supabase.invalid',
+    supabaseKey: 'unused',
+    hasMapsKey: { ios: true, android: true },
+  },
+}));
