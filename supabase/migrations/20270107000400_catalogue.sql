@@ -7,6 +7,8 @@ create table public.destinations (
   kind text check (kind in ('airport', 'station', 'landmark', 'district')),
   name text not null,
   other_names text[] not null default '{}',
+  -- Folded words that may go with the name in a query: its kind, city, region and country.
+  keywords tsvector not null default '',
   region text,
   country text not null check (country ~ '^[A-Z]{2}$'),
   lat double precision not null check (lat between -90 and 90),
@@ -15,9 +17,13 @@ create table public.destinations (
   population integer not null default 0,
   -- A city's hotels are those within this distance of its centre.
   radius_km real check ((type = 'city') = (radius_km is not null)),
-  city_id text references public.destinations,
+  city_id text references public.destinations deferrable initially deferred,
   -- A GeoJSON MultiPolygon; each part's first ring is its outline and the rest are holes.
-  polygon jsonb check ((type = 'area') = (polygon is not null))
+  polygon jsonb check ((type = 'area') = (polygon is not null)),
+  -- The same with fewer points, where the polygon is too detailed for a phone to draw.
+  simple_polygon jsonb,
+  -- An area's hotels, as the last import counted them.
+  hotel_count integer
 );
 create index on public.destinations (city_id) where city_id is not null;
 
@@ -31,13 +37,14 @@ create table public.hotels (
   country text not null,
   time_zone text not null,
   city_id text,
+  -- The smallest area around the hotel, as a label. Searches use private.hotels_in_area.
   area_id text,
   chain_code text,
   amenities text[] not null default '{}',
   photo_urls text[] not null default '{}',
   review_score real check (review_score between 0 and 10),
   has_tips boolean not null default false
-);
+) with (fillfactor = 85); -- Room to set labels and tips without rewriting the position index.
 create index hotels_position on public.hotels using gist (public.globe_point(lat, lon));
 
 create table public.room_tips (
