@@ -12,7 +12,7 @@ const CORS_HEADERS = {
 const COMPRESS_FROM_CHARS = 1400;
 
 function reply(request, status, value) {
-  const text = JSON.stringify(value);
+  const text = typeof value === 'string' ? value : JSON.stringify(value);
   const headers = {
     ...CORS_HEADERS,
     'content-type': 'application/json',
@@ -33,8 +33,8 @@ function asApiError(error) {
 }
 
 /**
- * Serves an Edge Function. A handler returns the value to send as JSON, or throws an ApiError;
- * anything else that it throws is logged and never shown to the caller.
+ * Serves an Edge Function. A handler returns an object to send as JSON, or text that is JSON
+ * already, or throws an ApiError; anything else that it throws is logged and never shown.
  * @param {Partial<Record<'GET' | 'POST', (request: Request) => Promise<unknown>>>} handlers
  */
 export function serve(handlers) {
