@@ -1,7 +1,6 @@
 import { foldText } from './text.js';
 
 /**
- * It also serves as the {@link import('./offers.js').Terms} that choose a card's offer.
  * @typedef {object} Filters
  * @property {boolean} refundable
  * @property {boolean} breakfast
@@ -26,6 +25,9 @@ export const NO_FILTERS = {
   amenities: [],
   name: '',
 };
+
+/** @returns {import('./offers.js').Terms} The filters that choose which offer a card shows. */
+export const termsOf = ({ refundable, breakfast, inApp }) => ({ refundable, breakfast, inApp });
 
 // Folding 2,000 names for each key pressed would cost more than the rest of filtering.
 const foldedNames = new WeakMap();
