@@ -21,5 +21,7 @@ const app = new Hono()
 serve({
   fetch: app.fetch,
   port: Number(port),
+  // Deno reuses an idle connection for 90 s; closing it sooner would race with the next call.
+  serverOptions: { keepAliveTimeout: 120_000 },
   hostname: hostname === '127.0.0.1' ? hostname : '0.0.0.0',
 });

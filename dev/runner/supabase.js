@@ -48,6 +48,13 @@ export async function startSupabase(instance, { secrets, reset }) {
   await waitUntil(functionsAnswer, `The Edge Functions did not start. See ${log ?? 'their log'}.`);
 
   const status = localStatus(flags);
+  // A server without Docker sets its data API up on the first request, which must come alone.
+  const firstRead = [
+    `${status.API_URL}/rest/v1/chains?limit=1`,
+    { headers: { apikey: status.PUBLISHABLE_KEY } },
+  ];
+  await waitUntil(() => answers(...firstRead), 'The data API did not start.');
+
   return {
     apiUrl: status.API_URL.replace('127.0.0.1', instance.host),
     publishableKey: status.PUBLISHABLE_KEY,

@@ -33,3 +33,11 @@ export const changeProfile = (changes) =>
 /** Takes a profile as it stands, from the account; with none given, forgets the present one. */
 export const replaceProfile = (profile = emptyProfile(DEVICE.currency)) =>
   useProfileStore.setState({ profile });
+
+/** Remembers the quiz's step, so that a restart comes back to it. */
+export const goToQuizStep = (quizStep) => useProfileStore.setState({ quizStep });
+
+/** Ends the quiz, finished or skipped. It never comes back by itself. */
+export const leaveQuiz = () => useProfileStore.setState({ welcomed: true, quizStep: null });
+
+export const dismissInvitation = () => useProfileStore.setState({ inviteDismissed: true });

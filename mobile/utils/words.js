@@ -24,3 +24,6 @@ export function formatDistance(km, region = DEVICE) {
   const figure = length < 10 ? tenths.format(length) : formatCount(Math.round(length));
   return `${figure} ${region.usesMiles ? 'mi' : 'km'}`;
 }
+
+/** The text with its first letter in capitals. */
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);

@@ -15,7 +15,8 @@ export default function Overlay({ open, label, onClose, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View style={styles.layer} onAccessibilityEscape={onClose}>
+      {/* Takes the first focus: a browser would scroll to a control that is still sliding in. */}
+      <View tabIndex={-1} style={styles.layer} onAccessibilityEscape={onClose}>
         {/* A plain responder, so that the backdrop never takes the keyboard's focus. */}
         <View
           testID="backdrop"
@@ -30,5 +31,12 @@ export default function Overlay({ open, label, onClose, children }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: COLORS.scrim },
+  layer: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: COLORS.scrim,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -8,6 +8,9 @@ const DIGITS = new Map(iso4217.map(({ code, digits }) => [code, digits]));
 /** Whether `code` is an ISO 4217 currency. */
 export const isCurrency = (code) => DIGITS.has(code);
 
+/** A currency's English name in ISO 4217. */
+export const currencyName = (currency) => iso4217.find(({ code }) => code === currency).currency;
+
 /** The decimals in a currency's ISO 4217 minor unit: 0 for yen, 2 for dollars, 3 for dinars. */
 export const minorDigits = (currency) => DIGITS.get(currency);
 

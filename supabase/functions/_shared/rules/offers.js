@@ -49,11 +49,12 @@ export const nightlyOf = (total, stay) => Math.round(total / nightsOf(stay) / st
 export const isExpired = (offer, now) => offer.expiresAt <= now;
 
 const byText = (a, b) => Number(a > b) - Number(a < b);
+const byCharge = (a, b) => byText(a.currency, b.currency) || a.total - b.total;
 
 function byPrice(a, b) {
   if (a.shown && b.shown) return a.shown.total - b.shown.total;
   if (a.shown || b.shown) return a.shown ? -1 : 1;
-  return byText(a.currency, b.currency) || a.total - b.total;
+  return byCharge(a, b);
 }
 
 /**
@@ -66,6 +67,7 @@ export const compareOffers = (a, b) =>
   b.refundable - a.refundable ||
   hasBreakfast(b) - hasBreakfast(a) ||
   byText(a.source.id, b.source.id) ||
+  byCharge(a, b) ||
   byText(a.room, b.room);
 
 /**

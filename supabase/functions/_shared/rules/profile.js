@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MUST_HAVES } from './amenities.js';
+import { typedBudgetSchema } from './budget.js';
 import { convert, currencySchema, toMajor, toMinor } from './money.js';
 
 /**
@@ -28,28 +29,27 @@ export const memberNumberSchema = v.pipe(
   v.maxLength(32, 'A member number has at most 32 characters.'),
 );
 
+const choices = {
+  purpose: v.nullable(v.picklist(PURPOSES)),
+  amenities: v.array(v.picklist(MUST_HAVES)),
+  loyaltyProgramIds: v.array(v.string()),
+};
+
 const budgetEdge = v.nullable(v.pipe(v.number(), v.safeInteger(), v.minValue(0)));
 
-/** The one schema behind the quiz, the tuning sheet, Profile and what the device stores. */
-export const profileSchema = v.pipe(
-  v.object({
-    purpose: v.nullable(v.picklist(PURPOSES)),
-    budgetMin: budgetEdge,
-    budgetMax: budgetEdge,
-    currency: currencySchema,
-    amenities: v.array(v.picklist(MUST_HAVES)),
-    loyaltyProgramIds: v.array(v.string()),
-    memberNumbers: v.record(v.string(), memberNumberSchema),
-    updatedAt: v.nullable(v.string()),
-  }),
-  v.forward(
-    v.check(
-      ({ budgetMin, budgetMax }) => budgetMax === null || budgetMax >= Math.max(budgetMin, 1),
-      'The most you would pay must not be below the least.',
-    ),
-    ['budgetMax'],
-  ),
-);
+/** A {@link Profile} as the device and the account store it. */
+export const profileSchema = v.object({
+  ...choices,
+  budgetMin: budgetEdge,
+  budgetMax: budgetEdge,
+  currency: currencySchema,
+  memberNumbers: v.record(v.string(), memberNumberSchema),
+  updatedAt: v.nullable(v.string()),
+});
+
+/** The one schema behind the quiz, the tuning sheet and Profile: the answers as they are given. */
+export const answersSchema = (currency) =>
+  v.object({ ...choices, budget: typedBudgetSchema(currency) });
 
 /** @returns {Profile} The profile of someone who has answered nothing. */
 export const emptyProfile = (currency) => ({
