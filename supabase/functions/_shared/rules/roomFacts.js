@@ -1,0 +1,134 @@
+import { ACCESS_AIDS, BED_SIZES, BUILDINGS, LOOSE_BEDS, VIEW_EXTENTS } from './roomVocabulary.js';
+import { KNOWN_WORDS, plainWording } from './roomWords.js';
+
+/**
+ * What a seller's name says about a room. What it leaves unsaid is empty.
+ * @typedef {object} RoomFacts
+ * @property {string} name
+ * @property {string} wording The name in our own vocabulary.
+ * @property {string} unbracketed The same, without what stands in brackets.
+ * @property {string[]} words Its class, kind, features and any words that we do not know.
+ * @property {string} aside An unknown word that is only a remark in brackets.
+ * @property {string} beds "1 queen+1 single", a choice ("king|queen"), or a loose "double" or "twin".
+ * @property {string[]} soldAs "double" or "twin" where it is called one, whatever its beds.
+ * @property {string} sofa A sofa bed's size, or "any".
+ * @property {number} bedrooms
+ * @property {string[]} views What it looks on to, or "any".
+ * @property {string} viewName The unknown word in "with Pacific ocean view", which may be left out.
+ * @property {string[]} aids How an accessible room is equipped.
+ */
+
+// Past this a name is a description, and reading on would only cost time.
+const MOST_CHARS = 300;
+const BRACKETS = /\([^()]*\)/g;
+const LINKS = ['and', 'or', 'with', 'of', 'to', ','];
+const SAYS_NOTHING = [...LINKS, 'room', 'standard', 'bed', 'beds', 'bedroom', 'view', ''];
+
+const anyOf = (words) => `(?:${[...words].join('|')})`;
+const pattern = (source) => new RegExp(` ${source}(?= )`, 'g');
+
+const SIZE = anyOf(BED_SIZES);
+const ONE_BED = `(?:\\d )?${SIZE}(?: beds?)?`;
+const OWN_WORD = `(?!${anyOf([...KNOWN_WORDS, ...LINKS])} )[^ ]+`;
+const EXTENT = anyOf(VIEW_EXTENTS);
+
+const PATTERNS = {
+  sofa: pattern(`(?:(?:with|and|,) (?:\\d )?(${SIZE}) |\\d )?sofa`),
+  bedrooms: pattern('(\\d) (?:, )?bedroom'),
+  bedChoice: pattern(`${ONE_BED}(?: room)?(?: or ${ONE_BED})+`),
+  bed: pattern(`(?:(\\d) )?(${SIZE})(?: (beds?))?`),
+  bedCount: pattern('([12]) beds?'),
+  viewOf: pattern(`((?:${EXTENT} )?)view of((?: (?:or |and )?${OWN_WORD})+(?: tower)?)`),
+  viewName: new RegExp(` (?:room|with|,) (${OWN_WORD}) ${OWN_WORD} view `),
+  view: pattern(
+    `((?:${EXTENT} )?)((?:${OWN_WORD} (?:or|and) )?${OWN_WORD}(?: tower)?)( side)? view`,
+  ),
+};
+
+const unique = (items) => [...new Set(items)];
+const sizeOf = (word) => (word === 'twin' ? 'single' : word);
+
+function readBeds(take) {
+  const [choice] = take(PATTERNS.bedChoice);
+  const mentions = take(PATTERNS.bed).map(([, count, size, noun]) => ({ count, size, noun }));
+  const called = mentions.filter(({ count, noun }) => !count && !noun).map(({ size }) => size);
+  for (const [, count] of take(PATTERNS.bedCount)) called.push(count === '2' ? 'twin' : 'double');
+
+  const soldAs = called.filter((size) => size in LOOSE_BEDS);
+  const counted = mentions
+    .filter(({ count, noun }) => count || noun)
+    .map(({ count, size, noun }) => {
+      const implied = noun === 'beds' || size === 'twin' ? 2 : 1;
+      return `${count ?? implied} ${sizeOf(size)}`;
+    });
+  const named = called
+    .filter((size) => size !== 'single' && !soldAs.includes(size))
+    .map((size) => `1 ${size}`);
+  const offered = choice?.[0].replace(/single/g, 'twin') ?? '';
+  const beds =
+    BED_SIZES.filter((size) => offered.includes(size)).join('|') ||
+    unique(counted.length ? counted : named)
+      .sort()
+      .join('+') ||
+    unique(soldAs).sort().join('|');
+  return { beds, soldAs, isSingle: called.includes('single') || beds === '1 single' };
+}
+
+const readViews = (take) =>
+  [...take(PATTERNS.viewOf), ...take(PATTERNS.view)].flatMap(([, extent, sights, side]) =>
+    sights
+      .trim()
+      .split(/ (?:or|and) /)
+      .map((sight) => (side ? 'side ' : extent) + sight),
+  );
+
+// "Luxury Room (Prestige)" is "Luxury Room" elsewhere. More words than one name a place in the
+// hotel, as a tower or a floor does, and no seller leaves that out.
+function readAside(words, unbracketed) {
+  const outside = unbracketed.split(' ');
+  const inside = words.filter((word) => !KNOWN_WORDS.has(word) && !outside.includes(word));
+  const isPlace = words.some((word) => word === 'floor' || BUILDINGS.includes(word));
+  return !isPlace && /^[a-z]+$/.test(inside.join(' ')) ? inside[0] : '';
+}
+
+/** @returns {RoomFacts} */
+export function readRoom(name) {
+  const start = name.slice(0, MOST_CHARS);
+  const wording = plainWording(start);
+  const unbracketed = start.includes('(') ? plainWording(start.replace(BRACKETS, ',')) : wording;
+  let rest = ` ${wording} `.replace(/ (?:no|without) (?!,)/g, ' no-');
+  const take = (wanted) => {
+    const found = [...rest.matchAll(wanted)];
+    rest = rest.replace(wanted, ' ,');
+    return found;
+  };
+
+  const sofas = take(PATTERNS.sofa).map(([, size]) => sizeOf(size));
+  const bedrooms = Number(take(PATTERNS.bedrooms)[0]?.[1] ?? 0);
+  const { beds, soldAs, isSingle } = readBeds(take);
+  const viewName = PATTERNS.viewName.exec(rest)?.[1] ?? '';
+  const views = unique(readViews(take)).sort();
+  const left = unique([...rest.split(' '), isSingle ? 'single' : '']);
+  const isAccessible = left.some(
+    (word) => word === 'accessible' || (word !== 'bathtub' && ACCESS_AIDS.includes(word)),
+  );
+  const aids = isAccessible ? ACCESS_AIDS.filter((aid) => left.includes(aid)) : [];
+  const words = unique([...left, isAccessible ? 'accessible' : '']).filter(
+    (word) => !SAYS_NOTHING.includes(word) && !aids.includes(word),
+  );
+
+  return {
+    name,
+    wording,
+    unbracketed,
+    words,
+    aside: readAside(words, unbracketed),
+    beds,
+    soldAs,
+    sofa: sofas.find(Boolean) ?? (sofas.length ? 'any' : ''),
+    bedrooms,
+    views: views.length === 0 && left.includes('view') ? ['any'] : views,
+    viewName,
+    aids,
+  };
+}
