@@ -1,6 +1,6 @@
 import { DEVICE } from '../constants/device';
 
-const KM_PER_MILE = 1.609344;
+export const KM_PER_MILE = 1.609344;
 const counts = new Intl.NumberFormat(DEVICE.locale);
 const tenths = new Intl.NumberFormat(DEVICE.locale, {
   minimumFractionDigits: 1,

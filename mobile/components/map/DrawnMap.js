@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TOUCH } from '../../constants/theme';
+import useCamera from '../../hooks/useCamera';
+import { fromScreen } from '../../utils/map/camera';
+import { indexPins, placeTags } from '../../utils/map/layout';
+import { frameToPart } from '../../utils/map/pins';
+import { fromPlane } from '../../utils/map/plane';
+import { Touchable } from '../ui';
+import Controls, { controlsBox } from './Controls';
+import Gestures from './Gestures';
+import Ground from './Ground';
+import Names from './Names';
+import Placed from './Placed';
+import PriceTag from './PriceTag';
+import ScaleBar, { scaleBox } from './ScaleBar';
+
+function Drawing({ size, home, index, label, still, chosenId, onChoose, onPress, ...content }) {
+  const { view, move, zoomBy, panUp, show } = useCamera(home, size);
+  const tags = placeTags(index, view);
+  const obstacles = [...tags, scaleBox(view), ...(still ? [] : [controlsBox(view)])];
+
+  function pressTag({ pins, y }) {
+    const closer = frameToPart(pins);
+    if (closer) return show(closer);
+    // The lower half is where a preview card floats.
+    if (y > size.height / 2) panUp(y - size.height / 3);
+    return onChoose(pins);
+  }
+
+  const layers = (
+    <>
+      <Ground origin={home} view={view} {...content} />
+      <Names origin={home} view={view} obstacles={obstacles} {...content} />
+      <ScaleBar scale={view.scale} />
+    </>
+  );
+  if (still) return layers;
+
+  return (
+    <>
+      <Gestures
+        label={label}
+        onMove={move}
+        onTap={(pixel) => onPress(fromPlane(home, fromScreen(view, pixel)))}
+      >
+        {layers}
+        {tags.map(({ x, y, pins, tag }) => {
+          const chosen = pins.some(({ id }) => id === chosenId);
+          return (
+            <Placed key={pins[0].id} x={x} y={y}>
+              <Touchable
+                testID="map-pin"
+                aria-label={tag.label}
+                aria-pressed={chosen}
+                onPress={() => pressTag({ pins, y })}
+                style={styles.target}
+              >
+                <PriceTag {...tag} chosen={chosen} />
+              </Touchable>
+            </Placed>
+          );
+        })}
+      </Gestures>
+      <Controls scale={view.scale} onZoom={zoomBy} onHome={() => show(home)} />
+    </>
+  );
+}
+
+/** A map drawn from our own data alone, with no tiles, key or network. Its props are MapCanvas's. */
+export default function DrawnMap({ frame, ...rest }) {
+  const [size, setSize] = useState(null);
+  const index = indexPins(frame, rest.pins);
+  // A screen that is covered by another measures nothing, and must keep its view.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setSize({ width: layout.width, height: layout.height });
+
+  return (
+    <View testID="drawn-map" onLayout={measure} style={StyleSheet.absoluteFill}>
+      {size && <Drawing size={size} home={frame} index={index} {...rest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { MAP_COLORS } from '../../constants/map';
+import { faded, RADIUS, SPACE } from '../../constants/theme';
+import { Icon } from '../ui';
+import MapText from './MapText';
+
+export const WIDEST_LABEL = 170;
+
+/** A name on a map, on just enough backing to be read over lines and dots. */
+export default function Label({ text, icon, tone, quiet, flipped }) {
+  return (
+    <View style={[styles.label, flipped && styles.flipped]}>
+      {icon && <Icon name={icon} size={12} tone={tone} />}
+      <MapText variant={quiet ? 'caption' : 'captionStrong'} tone={tone}>
+        {text}
+      </MapText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    maxWidth: WIDEST_LABEL,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.sm,
+    backgroundColor: faded(MAP_COLORS.land, 0.7),
+  },
+  flipped: { flexDirection: 'row-reverse' },
+});

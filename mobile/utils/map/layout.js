@@ -1,0 +1,99 @@
+import Supercluster from 'supercluster';
+import { fromScreen, toScreen } from './camera';
+import { tagOf } from './pins';
+import { KM_PER_DEGREE, toPlane } from './plane';
+
+/** @typedef {{ x: number, y: number, width: number, height: number }} Box By its centre, in pixels. */
+
+const TILE_PX = 512;
+const CLUSTER_PX = 62;
+const DEEPEST_ZOOM = 19;
+// Tags just outside the window still take part, so that those inside do not regroup during a pan.
+const OVERSCAN_PX = 160;
+const TAG_HEIGHT = 36;
+
+/** About how wide a line is at the maps' fixed text size. Han and the like are twice as wide. */
+export const textWidth = (text) => 7 * text.replace(/[\u2e80-\uffff]/g, '..').length;
+
+const overlap = (a, b) =>
+  Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
+
+const windowOf = ({ width, height }) => ({ x: width / 2, y: height / 2, width, height });
+
+// Supercluster wants degrees. Laid on the equator, the plane keeps its shape in that projection.
+const toDegrees = ({ x, y }) => [x / KM_PER_DEGREE, -y / KM_PER_DEGREE];
+const fromDegrees = ([lon, lat]) => ({ x: lon * KM_PER_DEGREE, y: -lat * KM_PER_DEGREE });
+
+/** Indexes pins for {@link placeTags}. */
+export const indexPins = (origin, pins) =>
+  new Supercluster({ radius: CLUSTER_PX, extent: TILE_PX, maxZoom: DEEPEST_ZOOM }).load(
+    pins.map((pin, order) => ({
+      properties: { pin, order },
+      geometry: { coordinates: toDegrees(toPlane(origin, pin)) },
+    })),
+  );
+
+function tagAt({ x, y }, members) {
+  const pins = members.sort((a, b) => a.order - b.order).map(({ pin }) => pin);
+  const tag = tagOf(pins);
+  const extra = tag.count > 1 ? `+${tag.count - 1}` : String(tag.score ?? '');
+  const width = 26 + 1.15 * textWidth(tag.price) + (extra ? textWidth(extra) + 22 : 0);
+  return { x, y, width, height: TAG_HEIGHT, members, pins, tag };
+}
+
+/**
+ * The price tags to draw, none over another. Clusters are round and tags are wide, so those that
+ * still touch are joined. They come in the order of their pins, which keeps the focus in place.
+ * @returns {(Box & { pins: import('./pins').Pin[], tag: ReturnType<typeof tagOf> })[]}
+ */
+export function placeTags(index, view) {
+  const corner = (x, y) => toDegrees(fromScreen(view, { x, y }));
+  const bounds = [
+    ...corner(-OVERSCAN_PX, view.height + OVERSCAN_PX),
+    ...corner(view.width + OVERSCAN_PX, -OVERSCAN_PX),
+  ];
+  const zoom = Math.round(Math.log2((view.scale * 360 * KM_PER_DEGREE) / TILE_PX));
+
+  const placed = [];
+  function place(tag) {
+    const under = placed.findIndex((other) => overlap(tag, other));
+    if (under === -1) return placed.push(tag);
+    const [other] = placed.splice(under, 1);
+    const larger = other.pins.length >= tag.pins.length ? other : tag;
+    return place(tagAt(larger, [...other.members, ...tag.members]));
+  }
+
+  index
+    .getClusters(bounds, zoom)
+    .map((found) => {
+      const leaves = found.properties.cluster ? index.getLeaves(found.id, Infinity) : [found];
+      const members = leaves.map(({ properties }) => properties);
+      return tagAt(toScreen(view, fromDegrees(found.geometry.coordinates)), members);
+    })
+    .sort(byOrder)
+    .forEach((tag) => place(tag));
+  return placed.filter((tag) => overlap(tag, windowOf(view))).sort(byOrder);
+}
+
+const byOrder = (a, b) => a.members[0].order - b.members[0].order;
+
+/**
+ * Gives each label, most important first, the first of its `spots` that lies wholly in the window
+ * and clear of `obstacles` and of earlier labels. One with no such spot is left out.
+ * @template {{ width: number, height: number, spots: { x: number, y: number }[] }} Label
+ * @param {Label[]} labels
+ * @param {Box[]} obstacles
+ * @returns {(Label & Box)[]}
+ */
+export function placeLabels(labels, obstacles, view) {
+  const taken = [...obstacles];
+  const isFree = (box) =>
+    Math.abs(2 * box.x - view.width) <= view.width - box.width &&
+    Math.abs(2 * box.y - view.height) <= view.height - box.height &&
+    !taken.some((other) => overlap(box, other));
+  for (const label of labels) {
+    const box = label.spots.map((spot) => ({ ...label, ...spot })).find(isFree);
+    if (box) taken.push(box);
+  }
+  return taken.slice(obstacles.length);
+}
