@@ -4,8 +4,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import AreaPicker from '../components/areas/AreaPicker';
 import AreasPending from '../components/areas/AreasPending';
 import { fetchCityAreas } from '../lib/destinations';
-import { rememberSearch } from '../stores/recents';
-import { setDestination, useSearchFormStore } from '../stores/searchForm';
+import { carryStayBack, setDestination, useSearchFormStore } from '../stores/searchForm';
 import { resultsLink } from '../utils/destinations';
 
 /** `/areas?city=<id>` fills the Search form; given a stay as well, it goes on to Results. */
@@ -22,7 +21,7 @@ export default function AreasScreen() {
 
   function finish(destination) {
     setDestination(destination);
-    if (stay) rememberSearch({ destination, stay });
+    if (stay) carryStayBack(destination.where, stay);
     router.dismissTo(stay ? resultsLink({ destination, stay }) : '/');
   }
 

@@ -1,5 +1,7 @@
 import { staySchema } from '@roomwren/rules/stay';
 import * as v from 'valibot';
+import { destinationKey } from '../utils/destinations';
+import { rememberSearch } from './recents';
 import { createSavedStore } from './savedStore';
 
 /** The Search tab's form. `dates` is null until some are chosen. Only the party is saved. */
@@ -16,3 +18,17 @@ export const setDates = ({ checkIn, checkOut }) =>
 
 export const setParty = ({ rooms, guests }) =>
   useSearchFormStore.setState({ party: { rooms, guests } });
+
+export function fillForm({ destination, stay }) {
+  setDestination(destination);
+  setDates(stay);
+  setParty(stay);
+}
+
+/** Brings a stay that was changed on the results of `where` back to the form that led there. */
+export function carryStayBack(where, stay) {
+  const { destination } = useSearchFormStore.getState();
+  if (!destination || destinationKey(destination) !== destinationKey({ where })) return;
+  fillForm({ destination, stay });
+  rememberSearch({ destination, stay });
+}

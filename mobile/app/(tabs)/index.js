@@ -8,10 +8,11 @@ import SearchCard from '../../components/search/SearchCard';
 import StaySheet from '../../components/search/StaySheet';
 import { Button, Notice, Rise, Screen } from '../../components/ui';
 import { SPACE } from '../../constants/theme';
+import useHeadStart from '../../hooks/useHeadStart';
 import useOnline from '../../hooks/useOnline';
 import useSearchForm from '../../hooks/useSearchForm';
 import { rememberSearch } from '../../stores/recents';
-import { setDates, setDestination, setParty } from '../../stores/searchForm';
+import { fillForm, setDates, setParty } from '../../stores/searchForm';
 import { resultsLink } from '../../utils/destinations';
 
 export default function SearchScreen() {
@@ -19,20 +20,20 @@ export default function SearchScreen() {
   const online = useOnline();
   const form = useSearchForm();
   const [openSheet, setOpenSheet] = useState(null);
+  const renewHeadStarts = useHeadStart(form, !online || openSheet !== null);
 
   const edit = (part) => (part === 'where' ? router.navigate('/where') : setOpenSheet(part));
 
   function search({ destination, stay }) {
     if (!destination) return edit('where');
     if (stayProblem(stay, destination.timeZone, new Date())) return edit('dates');
+    renewHeadStarts();
     rememberSearch({ destination, stay });
     return router.navigate(resultsLink({ destination, stay }));
   }
 
   function repeat(recent) {
-    setDestination(recent.destination);
-    setDates(recent.stay);
-    setParty(recent.stay);
+    fillForm(recent);
     search(recent);
   }
 
