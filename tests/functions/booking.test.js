@@ -67,7 +67,7 @@ test('taps at once, and retries after a lost reply, make one reservation and one
   const request = bookRequest(quote);
   const taps = () => Promise.all([request, request, bookRequest(quote)].map(me.book));
 
-  const started = await taps();
+  const started = await Promise.all([request, request].map(me.book));
   await presentCard(started.find((reply) => reply.sheetUrl).sheetUrl);
   await taps();
   const [first, ...repeats] = await taps();

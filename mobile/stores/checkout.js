@@ -1,0 +1,150 @@
+import { changesToAccept } from '@roomwren/rules/booking';
+import { randomUUID } from 'expo-crypto';
+import * as v from 'valibot';
+import { recheckRate, sendBooking } from '../lib/bookings';
+import { paymentReturnUrl } from '../lib/paymentReturn';
+import { createSavedStore } from './savedStore';
+import { roomRequestFor } from './tips';
+import { rememberBooking } from './trips';
+import { tripSchema } from './tripSchema';
+
+const EDITING = { phase: 'editing', problem: null, change: null, payment: null, bookedId: null };
+const NO_CHECKOUT = { guest: null, draft: null, attempt: null, ...EDITING };
+
+/**
+ * The one checkout in hand. Three fields are saved: the `guest` as last typed; the `draft`, whose
+ * offer is the one that the traveller last saw; and the `attempt`, a request to `book` whose
+ * outcome is not yet known. The rest say what the screen shows:
+ * - `phase`: `editing`, `starting` (Pay was pressed), `card` (its sheet is open), `confirming`,
+ *   `waiting` (no outcome yet) or `unpaid` (an attempt from before still needs its card);
+ * - `problem`: why the last try ended, as `{ code, message? }`;
+ * - `change`: a quote that needs a yes, as `{ quote, details? }`.
+ */
+export const useCheckoutStore = createSavedStore('checkout', {
+  initial: NO_CHECKOUT,
+  schema: {
+    guest: v.nullable(v.record(v.string(), v.string())),
+    draft: v.nullable(tripSchema({ rateId: v.string(), specialRequest: v.string() })),
+    attempt: v.nullable(v.object({ idempotencyKey: v.string() })),
+  },
+});
+
+const { getState, setState } = useCheckoutStore;
+
+// Only the latest call's answer counts. Another offer, or signing out, makes every call stale.
+let latestCall = 0;
+function whileLatest(promise, onReply, onError) {
+  const call = ++latestCall;
+  const ifLatest = (handle) => (answer) => (call === latestCall ? handle(answer) : undefined);
+  return promise.then(ifLatest(onReply), ifLatest(onError));
+}
+
+function reset(state) {
+  latestCall += 1;
+  setState({ ...EDITING, attempt: null, ...state });
+}
+
+export const forgetCheckout = () => reset(NO_CHECKOUT);
+
+/** Makes an offer the one in hand. What was typed for the same hotel is kept, after its tips. */
+export function beginCheckout(trip) {
+  const { draft, attempt } = getState();
+  if (attempt && draft?.rateId === trip.rateId) return;
+  const tips = roomRequestFor(trip.hotel.id);
+  const typed =
+    draft?.hotel.id === trip.hotel.id ? draft.specialRequest.replace(draft.tips, '') : '';
+  reset({ draft: { ...trip, tips, specialRequest: `${tips} ${typed.trim()}`.trim() } });
+}
+
+/** Keeps the form as it is typed. */
+export const keepForm = ({ guest, ...rest }) =>
+  setState(({ draft }) => ({ guest, draft: draft && { ...draft, ...rest } }));
+
+function follow({ booking, sheetUrl }) {
+  const { phase, attempt } = getState();
+  rememberBooking(booking);
+  if (booking.status === 'pending') {
+    const withSheet = phase === 'starting' ? 'card' : 'unpaid';
+    setState({ phase: sheetUrl ? withSheet : 'waiting', payment: { booking, sheetUrl } });
+  } else if (booking.status === 'failed') {
+    reset({ problem: { code: booking.failure } });
+    if (booking.failure === 'price_changed') recheck(attempt, { askAboutAnyChange: true });
+  } else {
+    reset({ draft: null, bookedId: booking.id });
+  }
+}
+
+function send(request) {
+  return whileLatest(sendBooking(request), follow, (error) => {
+    // Only a refusal shows that nothing was booked, and a lapsed sign-in hides even that.
+    const wasRefused = error.status >= 400 && error.status < 500 && error.status !== 401;
+    if (wasRefused && (error.status !== 429 || getState().phase === 'starting'))
+      reset({ problem: error });
+    else setState({ phase: 'waiting' });
+  });
+}
+
+/** Takes a quote as the price that the traveller has seen and, given the form's details, pays it. */
+export async function acceptQuote({ quote, details }) {
+  setState(({ draft }) => ({
+    draft: { ...draft, offer: quote.offer },
+    change: null,
+    problem: null,
+  }));
+  if (!details) return;
+  const attempt = {
+    ...details,
+    quoteId: quote.quoteId,
+    idempotencyKey: randomUUID(),
+    returnUrl: paymentReturnUrl(),
+  };
+  // Resolves once the device has written the key, so that no booking exists without it.
+  await setState({ phase: 'starting', attempt });
+  await send(attempt);
+}
+
+export const declineQuote = () => reset({ problem: { code: 'not_accepted' } });
+
+function recheck(details, { askAboutAnyChange } = {}) {
+  const { rateId, offer: seen } = getState().draft;
+  const onQuote = (quote) => {
+    const needsYes =
+      changesToAccept(seen, quote.offer).length > 0 ||
+      (askAboutAnyChange && quote.offer.total !== seen.total);
+    if (needsYes) return reset({ change: { quote, details } });
+    return askAboutAnyChange ? undefined : acceptQuote({ quote, details });
+  };
+  return whileLatest(recheckRate(rateId), onQuote, (problem) => reset({ problem }));
+}
+
+/** Checks the price once more, then opens the card sheet. A second press does nothing. */
+export function pay(details) {
+  if (getState().phase !== 'editing') return;
+  setState({ phase: 'starting', problem: null });
+  recheck(details);
+}
+
+export const openCardSheet = () => setState({ phase: 'card' });
+
+/** However the sheet ended, only the gateway knows whether it took a card: the server asks it. */
+export function closeCardSheet() {
+  const { phase, payment } = getState();
+  if (phase !== 'card' && phase !== 'unpaid') return;
+  setState({ phase: 'confirming' });
+  send({ bookingId: payment.booking.id, sheetClosed: true });
+}
+
+/** Asks what became of an attempt that got no outcome, now or before a restart. */
+export async function resumeCheckout() {
+  const { attempt, phase } = getState();
+  if (!attempt || !['editing', 'waiting', 'unpaid'].includes(phase)) return;
+  if (phase === 'editing') setState({ phase: 'confirming' });
+  await send(attempt);
+}
+
+/** As the screen opens: carries on with an attempt, or checks the price while the form is filled. */
+export function openCheckout() {
+  const { draft, attempt, phase } = getState();
+  if (attempt) resumeCheckout();
+  else if (draft && phase === 'editing') recheck();
+}
