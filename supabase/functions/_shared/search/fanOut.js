@@ -1,38 +1,5 @@
-import { env } from 'node:process';
 import { rpc } from '../http/database.js';
-import { packOffers } from '../rules/wire.js';
-import { createRateSource, SourceError } from '../sources/index.js';
-import { shortlist } from './shortlist.js';
-
-// With no gateway nothing can be paid for here, so every offer is a hand-off.
-const asUsable = (source) => (env.GATEWAY_URL ? source : { ...source, books: false });
-
-// Text at once, so that a large reply's objects can be freed while the write waits its turn.
-function storedForm(offers, { depth, checkIn, checkOut, rooms, guests, partnerIds }, askedAt) {
-  if (depth === 'list')
-    return { offers: JSON.stringify(packOffers(shortlist(offers, askedAt), depth)) };
-  return {
-    offers: JSON.stringify(packOffers(offers, depth)),
-    bookingKeys: JSON.stringify({
-      stay: { checkIn, checkOut, rooms, guests },
-      partnerId: partnerIds?.[0],
-      tokens: offers.map((offer) => offer.token),
-    }),
-  };
-}
-
-async function fetchAnswer({ source, hotelIds, partnerIds }, request) {
-  const query = { ...request, hotelIds: hotelIds.split(' '), partnerIds };
-  const askedAt = Date.now();
-  try {
-    const offers = await createRateSource(asUsable(source)).search(query);
-    return { outcome: 'ok', tookMs: Date.now() - askedAt, ...storedForm(offers, query, askedAt) };
-  } catch (error) {
-    const isSourcesFault = error instanceof SourceError;
-    console.warn(`Source ${source.id} is unavailable:`, isSourcesFault ? error.message : error);
-    return { outcome: isSourcesFault ? error.code : 'internal', tookMs: Date.now() - askedAt };
-  }
-}
+import { fetchAnswer } from './answer.js';
 
 /**
  * Asks the sources side by side, and stores each answer as it comes. Answers that arrive during a
@@ -52,10 +19,11 @@ export async function fanOut(asks, request) {
   }
 
   await Promise.all(
-    asks.map(async (ask) => {
-      const answer = await fetchAnswer(ask, request);
+    asks.map(async ({ id, source, hotelIds, partnerIds }) => {
+      const query = { ...request, hotelIds: hotelIds.split(' '), partnerIds };
+      const answer = await fetchAnswer(source, query);
       if (!unwritten) writes = writes.then(write);
-      unwritten = { ...unwritten, [ask.id]: answer };
+      unwritten = { ...unwritten, [id]: answer };
     }),
   );
   await writes;
