@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import ReviewScore from '../common/ReviewScore';
+import Stars from '../common/Stars';
+import { Row, Text } from '../ui';
+
+/** A hotel's name and guests' score, over its stars and where it is. */
+export default function CardHeading({ hotel, whereabouts }) {
+  return (
+    <View>
+      <Row spread top>
+        <Text testID="card-name" variant="heading" numberOfLines={2}>
+          {hotel.name}
+        </Text>
+        <ReviewScore score={hotel.reviewScore} />
+      </Row>
+      <Row wrap style={styles.whereabouts}>
+        <Stars stars={hotel.stars} />
+        <Text testID="card-whereabouts" variant="caption" tone="soft">
+          {whereabouts}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ whereabouts: { columnGap: 6, rowGap: 2, marginTop: 2 } });

@@ -1,0 +1,46 @@
+import { activeFilters } from '@roomwren/rules/filters';
+import { hasAnswers } from '@roomwren/rules/profile';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useFilterStore } from '../../stores/filters';
+import { useProfile } from '../../stores/profile';
+import { SORT_LOOKS } from '../../utils/results';
+import { Chip } from '../ui';
+import QuickFilters from './QuickFilters';
+
+/** The row of chips above the results: the order, the sheets, and the filters that are one tap. */
+export default function ChoiceBar({ onSheet }) {
+  const { sort, filters } = useFilterStore();
+  const profile = useProfile();
+  const filterCount = activeFilters(filters).length;
+  const order = SORT_LOOKS[sort].label;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.chips}
+    >
+      <Chip
+        icon="swap-vertical"
+        label={order}
+        aria-label={`Sort by: ${order}`}
+        onPress={() => onSheet('sort')}
+      />
+      <Chip
+        icon="options-outline"
+        label={filterCount ? `Filters · ${filterCount}` : 'Filters'}
+        onPress={() => onSheet('filters')}
+      />
+      {hasAnswers(profile) && (
+        <Chip icon="sparkles-outline" label="Tune" onPress={() => onSheet('tune')} />
+      )}
+      <QuickFilters />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: SPACE.sm, paddingTop: 6, paddingHorizontal: SPACE.gutter },
+});

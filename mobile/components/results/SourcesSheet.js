@@ -1,0 +1,73 @@
+import { repeatSearch } from '../../stores/search';
+import { progressOf } from '../../utils/results';
+import { plural } from '../../utils/words';
+import { Button, List, ListRow, Sheet, Text } from '../ui';
+
+const FAILURES = {
+  timeout: 'it took too long to answer',
+  unreachable: "we couldn't reach it",
+  refused: 'it turned the request down',
+};
+
+/** The number of hotels that each source has priced, by source id. */
+function countHotels(listings) {
+  const counts = {};
+  for (const { offers } of listings.values()) {
+    for (const id of new Set(offers.map(({ source }) => source.id))) {
+      counts[id] = (counts[id] ?? 0) + 1;
+    }
+  }
+  return counts;
+}
+
+function fateOf({ status, reason, tookMs }, hotelCount, searching) {
+  if (status === 'unavailable') {
+    const why = FAILURES[reason] ?? "we couldn't read its answer";
+    return { icon: 'alert-circle-outline', tone: 'caution', hint: `Unavailable: ${why}` };
+  }
+  if (!status) {
+    return { icon: 'hourglass-outline', hint: searching ? 'Waiting for prices…' : 'No answer yet' };
+  }
+  const found = hotelCount ? `Prices for ${plural(hotelCount, 'hotel')}` : 'No rooms here';
+  return { icon: 'checkmark', tone: 'good', hint: `${found} · ${(tookMs / 1000).toFixed(1)} s` };
+}
+
+function Fates({ search: { status, results } }) {
+  const hotelCounts = countHotels(results.listings);
+  const failedFirst = [...results.sources].sort(
+    (a, b) => (b.status === 'unavailable') - (a.status === 'unavailable'),
+  );
+  return (
+    <List>
+      {failedFirst.map((source) => (
+        <ListRow
+          key={source.id}
+          accessible
+          testID={`source-${source.id}`}
+          label={source.name}
+          {...fateOf(source, hotelCounts[source.id], status === 'running')}
+        />
+      ))}
+    </List>
+  );
+}
+
+/** Each source that was asked and how it fared, with a way to ask the failed ones again. */
+export default function SourcesSheet({ open, onClose, search }) {
+  const { unavailable } = progressOf(search.results.sources);
+  const retry = () => {
+    repeatSearch();
+    onClose();
+  };
+  const footer = unavailable > 0 && (
+    <Button icon="refresh" title={`Retry ${plural(unavailable, 'source')}`} onPress={retry} />
+  );
+  return (
+    <Sheet open={open} title="Sources" footer={footer} onClose={onClose}>
+      <Text variant="small" tone="soft">
+        We ask them all at once. Each card shows the lowest total that any of them offers.
+      </Text>
+      <Fates search={search} />
+    </Sheet>
+  );
+}
