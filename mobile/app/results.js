@@ -15,5 +15,5 @@ export default function ResultsRoute() {
     return where && stay && { ...where, ...stay, currency };
   }, [where, checkIn, checkOut, rooms, guests, currency]);
 
-  return request ? <Results request={request} /> : <IncompleteLink hasPlace={where !== null} />;
+  return request ? <Results request={request} /> : <IncompleteLink where={where} />;
 }

@@ -1,9 +1,15 @@
 import { stayParams } from '@roomwren/rules/searchLink';
 import { useRouter } from 'expo-router';
+import { carryStayBack } from '../../stores/searchForm';
 import StaySheet from '../search/StaySheet';
 
-/** Puts new dates and a new party in the screen's link, which searches again. */
-export default function ChangeStaySheet(sheet) {
+/** Puts new dates and a new party in the screen's link, which searches `where` again. */
+export default function ChangeStaySheet({ where, ...sheet }) {
   const router = useRouter();
-  return <StaySheet {...sheet} onApply={(stay) => router.setParams(stayParams(stay))} />;
+  function apply({ checkIn, checkOut, rooms, guests }) {
+    const stay = { checkIn, checkOut, rooms, guests };
+    router.setParams(stayParams(stay));
+    carryStayBack(where, stay);
+  }
+  return <StaySheet {...sheet} onApply={apply} />;
 }

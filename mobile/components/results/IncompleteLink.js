@@ -4,11 +4,11 @@ import ChangeStaySheet from './ChangeStaySheet';
 import DeadEnd from './DeadEnd';
 
 /** Where a link to Results lands when it has lost its dates, or its place too. */
-export default function IncompleteLink({ hasPlace }) {
+export default function IncompleteLink({ where }) {
   const [choosing, setChoosing] = useState(false);
   return (
     <Screen scroll={false} header={<Header title="Hotels" />}>
-      {hasPlace ? (
+      {where ? (
         <DeadEnd
           icon="calendar-outline"
           title="When are you going?"
@@ -22,7 +22,12 @@ export default function IncompleteLink({ hasPlace }) {
           message="It doesn't say where to look. Part of it may have been cut off."
         />
       )}
-      <ChangeStaySheet open={choosing} stay={null} onClose={() => setChoosing(false)} />
+      <ChangeStaySheet
+        open={choosing}
+        where={where}
+        stay={null}
+        onClose={() => setChoosing(false)}
+      />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ export default function ResultsSheets({ name, request, search, rows, ...sheet })
       return (
         <ChangeStaySheet
           {...sheet}
+          where={request}
           stay={request}
           timeZone={search.results?.destination.timeZone}
         />

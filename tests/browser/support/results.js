@@ -1,0 +1,45 @@
+import { stayParams, whereParams } from '@roomwren/rules/searchLink';
+import { expect } from './test.js';
+
+export const PARIS = { destinationIds: ['city-2988507'] };
+
+/** The address of the results for a place and a stay. */
+export const resultsPath = (where, stay) =>
+  `/results?${new URLSearchParams({ ...whereParams(where), ...stayParams(stay) })}`;
+
+/** Opens Results by link. */
+export const openResults = (page, where, stay) => page.goto(resultsPath(where, stay));
+
+/** The line above the list: "214 hotels so far", "9 of 12 sources". It opens the sources sheet. */
+export const progressLine = (page) => page.getByTestId('search-progress');
+
+/** Waits until every source has answered or been given up on. */
+export const searchComplete = (page) =>
+  expect(page.getByTestId('announcer')).toContainText('Search complete');
+
+export const cardOf = (page, hotelId) => page.getByTestId(`hotel-card-${hotelId}`);
+
+/**
+ * The cards that are drawn, top first, which is not their order in the document.
+ * @returns {Promise<{ id: string, name: string, total: string, seller: string,
+ *   whereabouts: string, text: string, top: number, height: number }[]>}
+ */
+export const readCards = (page) =>
+  page.getByTestId(/^hotel-card-/).evaluateAll((cards) =>
+    cards
+      .map((card) => {
+        const part = (name) => card.querySelector(`[data-testid="card-${name}"]`).textContent;
+        const { top, height } = card.getBoundingClientRect();
+        return {
+          id: card.dataset.testid.replace('hotel-card-', ''),
+          name: part('name'),
+          total: part('total'),
+          seller: part('seller'),
+          whereabouts: part('whereabouts'),
+          text: card.innerText,
+          top,
+          height,
+        };
+      })
+      .sort((a, b) => a.top - b.top),
+  );
