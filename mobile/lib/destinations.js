@@ -26,18 +26,5 @@ export async function fetchCityAreas(cityId) {
 export const fetchMapFeatures = ({ lat, lon }, radiusKm) =>
   dataOf(supabase.rpc('map_features', { lat, lon, radius_km: radiusKm }));
 
-/** The largest cities that have popular areas. */
-export async function fetchBigCities() {
-  const destinations = () => supabase.from('destinations');
-  const areas = await dataOf(destinations().select('city_id').eq('type', 'area'));
-  return dataOf(
-    destinations()
-      .select('id, name, timeZone:time_zone')
-      .in(
-        'id',
-        areas.map((area) => area.city_id),
-      )
-      .order('population', { ascending: false })
-      .limit(12),
-  );
-}
+/** The main cities that have popular areas, each with the names of a few. */
+export const fetchBigCities = () => dataOf(supabase.rpc('cities_with_areas'));

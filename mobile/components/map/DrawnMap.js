@@ -2,14 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH } from '../../constants/theme';
 import useCamera from '../../hooks/useCamera';
-import { fromScreen } from '../../utils/map/camera';
-import { indexPins, placeTags } from '../../utils/map/layout';
+import { fromScreen, toScreen } from '../../utils/map/camera';
+import { placeLabels } from '../../utils/map/labels';
+import { indexPins, MARK_SIZE, placeTags } from '../../utils/map/layout';
 import { frameToPart } from '../../utils/map/pins';
-import { fromPlane } from '../../utils/map/plane';
+import { fromPlane, toPlane } from '../../utils/map/plane';
 import { Touchable } from '../ui';
 import Controls, { controlsBox } from './Controls';
 import Gestures from './Gestures';
 import Ground from './Ground';
+import Mark from './Mark';
 import Names from './Names';
 import Placed from './Placed';
 import PriceTag from './PriceTag';
@@ -17,8 +19,11 @@ import ScaleBar, { scaleBox } from './ScaleBar';
 
 function Drawing({ size, home, index, label, still, chosenId, onChoose, onPress, ...content }) {
   const { view, move, zoomBy, panUp, show } = useCamera(home, size);
-  const tags = placeTags(index, view);
-  const obstacles = [...tags, scaleBox(view), ...(still ? [] : [controlsBox(view)])];
+  const at = (point) => toScreen(view, toPlane(home, point));
+  const marks = content.marks.map((mark) => ({ ...at(mark), width: MARK_SIZE, height: MARK_SIZE }));
+  const tags = placeTags(index, marks, view);
+  const furniture = still ? [scaleBox(view)] : [scaleBox(view), controlsBox(view)];
+  const labels = placeLabels(content, at, [...marks, ...tags, ...furniture], view);
 
   function pressTag({ pins, y }) {
     const closer = frameToPart(pins);
@@ -31,7 +36,12 @@ function Drawing({ size, home, index, label, still, chosenId, onChoose, onPress,
   const layers = (
     <>
       <Ground origin={home} view={view} {...content} />
-      <Names origin={home} view={view} obstacles={obstacles} {...content} />
+      <Names labels={labels} onPress={onPress} />
+      {content.marks.map((mark) => (
+        <Placed key={mark.icon} {...at(mark)}>
+          <Mark {...mark} />
+        </Placed>
+      ))}
       <ScaleBar scale={view.scale} />
     </>
   );

@@ -4,11 +4,11 @@ import ClusteredMapView from 'react-native-map-clustering';
 import { Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { areaPaint, GOOGLE_MAP_STYLE } from '../../constants/map';
 import { FRAME_MARGIN } from '../../utils/map/camera';
+import { areaLook } from '../../utils/map/labels';
 import { frameToPart, tagOf } from '../../utils/map/pins';
 import { partsOf, regionOf } from '../../utils/map/plane';
 import Label from './Label';
 import Mark from './Mark';
-import { areaLook } from './Names';
 import PriceTag from './PriceTag';
 import StillMarker from './StillMarker';
 

@@ -5,9 +5,7 @@ import { areaPaint, MAP_COLORS } from '../../constants/map';
 import { COLORS } from '../../constants/theme';
 import { toScreen } from '../../utils/map/camera';
 import { partsOf, toPlane } from '../../utils/map/plane';
-import { rulerAt } from '../../utils/map/ruler';
-
-export const RINGS = [1, 2, 3, 4];
+import { RINGS, rulerAt } from '../../utils/map/ruler';
 
 // Shapes are traced once, in metres, and the camera only transforms them.
 const METRES = 1000;

@@ -1,13 +1,13 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAP_COLORS } from '../../constants/map';
 import { faded, RADIUS, SPACE } from '../../constants/theme';
+import { WIDEST_LABEL } from '../../utils/map/labels';
 import { Icon } from '../ui';
 import MapText from './MapText';
 
-export const WIDEST_LABEL = 170;
-
 /** A name on a map, on just enough backing to be read over lines and dots. */
-export default function Label({ text, icon, tone, quiet, flipped }) {
+function Label({ text, icon, tone, quiet, flipped }) {
   return (
     <View style={[styles.label, flipped && styles.flipped]}>
       {icon && <Icon name={icon} size={12} tone={tone} />}
@@ -17,6 +17,8 @@ export default function Label({ text, icon, tone, quiet, flipped }) {
     </View>
   );
 }
+
+export default memo(Label);
 
 const styles = StyleSheet.create({
   label: {

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, faded, RADIUS } from '../../constants/theme';
+import { MARK_SIZE } from '../../utils/map/layout';
 import { Icon } from '../ui';
-
-export const MARK_SIZE = 38;
 
 /** A point that the map is about, such as the destination: an icon on a disc, in a halo. */
 export default function Mark({ icon, tone, name }) {

@@ -4,9 +4,15 @@ import { StyleSheet, View } from 'react-native';
 const ROOM = { width: 240, height: 60 };
 
 /** Centres its child on a pixel of the drawn map. Moving it costs no layout. */
-export default function Placed({ x, y, children }) {
+export default function Placed({ x, y, touchable, children }) {
   return (
-    <View style={[styles.room, { transform: [{ translateX: x }, { translateY: y }] }]}>
+    <View
+      style={[
+        styles.room,
+        touchable && styles.touchable,
+        { transform: [{ translateX: x }, { translateY: y }] },
+      ]}
+    >
       {children}
     </View>
   );
@@ -20,6 +26,7 @@ const styles = StyleSheet.create({
     top: -ROOM.height / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
+  touchable: { pointerEvents: 'box-none' },
 });

@@ -5,19 +5,21 @@ import { SPACE } from '../../constants/theme';
 import useMapFeatures from '../../hooks/useMapFeatures';
 import { cheapestFirst, updatePins } from '../../utils/map/pins';
 import { frameOf } from '../../utils/map/plane';
-import { Column, Rise, Tag } from '../ui';
+import { Column, Rise } from '../ui';
+import Label from './Label';
 import MapCanvas from './MapCanvas';
 import SpotPager from './SpotPager';
 
 const LEAST_SPAN_KM = 1;
 const LEAST_FEATURES_KM = 10;
 // The first view leaves out the furthest hotels, which would shrink the rest into one cluster.
-const FRAMED = { share: 0.7, atLeast: 20 };
+const FRAMED = { share: 0.7, atLeast: 20, atMost: 600 };
 
 function openingFrame({ type, centres }, rows) {
   const hotels = rows.map(({ hotel }) => hotel).sort((a, b) => a.distanceKm - b.distanceKm);
-  const count = Math.max(FRAMED.atLeast, hotels.length * (type === 'areas' ? 1 : FRAMED.share));
-  return frameOf([...centres, ...hotels.slice(0, count)], LEAST_SPAN_KM);
+  const count = Math.min(FRAMED.atMost, Math.max(FRAMED.atLeast, hotels.length * FRAMED.share));
+  const framed = type === 'areas' ? hotels : hotels.slice(0, count);
+  return frameOf([...centres, ...framed], LEAST_SPAN_KM);
 }
 
 function marksOf({ type, name, centres: [centre] }) {
@@ -74,7 +76,9 @@ export default function ResultsMap({ rows, destination, renderPreview }) {
         onPress={() => setChoice(null)}
       />
       {pins.some(({ matches }) => matches) && (
-        <Tag solid tone="good" icon="sparkles" label="Matches you" style={styles.legend} />
+        <Column aria-hidden style={styles.legend}>
+          <Label icon="sparkles" text="Matches you" tone="good" />
+        </Column>
       )}
       {shown && (
         <Rise testID="map-preview" style={[styles.preview, { bottom: bottom + SPACE.md }]}>
@@ -93,7 +97,7 @@ export default function ResultsMap({ rows, destination, renderPreview }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', top: SPACE.sm, left: SPACE.sm, pointerEvents: 'none' },
+  legend: { position: 'absolute', right: SPACE.md, bottom: SPACE.md, pointerEvents: 'none' },
   preview: {
     position: 'absolute',
     left: SPACE.md,

@@ -23,7 +23,7 @@ export default function DateEnds({ dates, active, onPress }) {
             </Text>
             <Text variant="bodyStrong">{formatDay(dates[end])}</Text>
           </Column>
-          {(!active || end === active) && <Icon name="pencil" size={14} tone="warm" />}
+          {(!active || end === active) && <Icon name="calendar-outline" size={18} tone="warm" />}
         </Card>
       ))}
     </Row>

@@ -22,7 +22,7 @@ export default function Hero() {
   return (
     <View style={[styles.hero, size]}>
       <Image
-        source={require('../../assets/icon.png')}
+        source={require('../../assets/hero.webp')}
         alt=""
         accessibilityLabel=""
         style={StyleSheet.absoluteFill}

@@ -6,16 +6,19 @@ import { KM_PER_DEGREE, toPlane } from './plane';
 /** @typedef {{ x: number, y: number, width: number, height: number }} Box By its centre, in pixels. */
 
 const TILE_PX = 512;
-const CLUSTER_PX = 62;
+const CLUSTER_PX = 68;
 const DEEPEST_ZOOM = 19;
 // Tags just outside the window still take part, so that those inside do not regroup during a pan.
 const OVERSCAN_PX = 160;
 const TAG_HEIGHT = 36;
 
+/** The width and height of a mark, such as the destination's. */
+export const MARK_SIZE = 38;
+
 /** About how wide a line is at the maps' fixed text size. Han and the like are twice as wide. */
 export const textWidth = (text) => 7 * text.replace(/[\u2e80-\uffff]/g, '..').length;
 
-const overlap = (a, b) =>
+export const overlap = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
 const windowOf = ({ width, height }) => ({ x: width / 2, y: height / 2, width, height });
@@ -33,20 +36,26 @@ export const indexPins = (origin, pins) =>
     })),
   );
 
-function tagAt({ x, y }, members) {
+const byOrder = (a, b) => a.members[0].order - b.members[0].order;
+
+function tagAt({ x, y }, members, marks) {
   const pins = members.sort((a, b) => a.order - b.order).map(({ pin }) => pin);
   const tag = tagOf(pins);
   const extra = tag.count > 1 ? `+${tag.count - 1}` : String(tag.score ?? '');
   const width = 26 + 1.15 * textWidth(tag.price) + (extra ? textWidth(extra) + 22 : 0);
-  return { x, y, width, height: TAG_HEIGHT, members, pins, tag };
+  const box = { x, y, width, height: TAG_HEIGHT };
+  const covered = marks.find((mark) => overlap(box, mark));
+  if (covered) box.y = covered.y - (covered.height + TAG_HEIGHT + 1) / 2;
+  return { ...box, members, pins, tag };
 }
 
 /**
- * The price tags to draw, none over another. Clusters are round and tags are wide, so those that
- * still touch are joined. They come in the order of their pins, which keeps the focus in place.
+ * The price tags to draw, none over another or over a mark. Clusters are round and tags are wide,
+ * so those that still touch are joined. They come in their pins' order, which keeps the focus.
+ * @param {Box[]} marks
  * @returns {(Box & { pins: import('./pins').Pin[], tag: ReturnType<typeof tagOf> })[]}
  */
-export function placeTags(index, view) {
+export function placeTags(index, marks, view) {
   const corner = (x, y) => toDegrees(fromScreen(view, { x, y }));
   const bounds = [
     ...corner(-OVERSCAN_PX, view.height + OVERSCAN_PX),
@@ -60,7 +69,7 @@ export function placeTags(index, view) {
     if (under === -1) return placed.push(tag);
     const [other] = placed.splice(under, 1);
     const larger = other.pins.length >= tag.pins.length ? other : tag;
-    return place(tagAt(larger, [...other.members, ...tag.members]));
+    return place(tagAt(larger, [...other.members, ...tag.members], marks));
   }
 
   index
@@ -68,32 +77,9 @@ export function placeTags(index, view) {
     .map((found) => {
       const leaves = found.properties.cluster ? index.getLeaves(found.id, Infinity) : [found];
       const members = leaves.map(({ properties }) => properties);
-      return tagAt(toScreen(view, fromDegrees(found.geometry.coordinates)), members);
+      return tagAt(toScreen(view, fromDegrees(found.geometry.coordinates)), members, marks);
     })
     .sort(byOrder)
     .forEach((tag) => place(tag));
   return placed.filter((tag) => overlap(tag, windowOf(view))).sort(byOrder);
-}
-
-const byOrder = (a, b) => a.members[0].order - b.members[0].order;
-
-/**
- * Gives each label, most important first, the first of its `spots` that lies wholly in the window
- * and clear of `obstacles` and of earlier labels. One with no such spot is left out.
- * @template {{ width: number, height: number, spots: { x: number, y: number }[] }} Label
- * @param {Label[]} labels
- * @param {Box[]} obstacles
- * @returns {(Label & Box)[]}
- */
-export function placeLabels(labels, obstacles, view) {
-  const taken = [...obstacles];
-  const isFree = (box) =>
-    Math.abs(2 * box.x - view.width) <= view.width - box.width &&
-    Math.abs(2 * box.y - view.height) <= view.height - box.height &&
-    !taken.some((other) => overlap(box, other));
-  for (const label of labels) {
-    const box = label.spots.map((spot) => ({ ...label, ...spot })).find(isFree);
-    if (box) taken.push(box);
-  }
-  return taken.slice(obstacles.length);
 }

@@ -12,6 +12,9 @@ const IMPERIAL = [
 ];
 const SHORTEST_PX = 56;
 
+/** Distance rings stand at these multiples of the ruler. */
+export const RINGS = [1, 2, 3, 4];
+
 /**
  * The round length that a map's scale bar, grid and rings count in, at `scale` pixels a kilometre.
  * @returns {{ px: number, label: (times: number) => string }}
