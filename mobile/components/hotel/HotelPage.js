@@ -1,0 +1,111 @@
+import { lowestOffer } from '@roomwren/rules/offers';
+import { stayParams } from '@roomwren/rules/searchLink';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import useHotelFit from '../../hooks/useHotelFit';
+import useHotelScroll from '../../hooks/useHotelScroll';
+import useRateTable from '../../hooks/useRateTable';
+import useShare from '../../hooks/useShare';
+import { formatDates } from '../../utils/dates';
+import StaySheet from '../search/StaySheet';
+import { Column, Notice, Screen } from '../ui';
+import Gallery, { GALLERY_HEIGHT } from './Gallery';
+import HotelBar from './HotelBar';
+import HotelFooter from './HotelFooter';
+import HotelLocation from './HotelLocation';
+import HotelSummary from './HotelSummary';
+import InsiderTips from './InsiderTips';
+import Rooms from './Rooms';
+
+/**
+ * @param {object} props
+ * @param {object} props.hotel As `useHotel` gives it, with its query in `details`.
+ * @param {import('@roomwren/rules/stay').Stay | null} props.stay
+ * @param {ReturnType<typeof import('../../hooks/useHotelOffers').default>} props.search
+ * @param {import('@roomwren/rules/offers').Terms} [props.cardTerms] Those that chose its card's offer.
+ */
+export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
+  const router = useRouter();
+  const { shareLink } = useShare();
+  const { scrollRef, roomsRef, ...scroll } = useHotelScroll(GALLERY_HEIGHT);
+  const table = useRateTable(search, cardTerms);
+  const fit = useHotelFit(hotel, lowestOffer(search.offers, cardTerms), stay);
+  const [isEditingStay, setEditingStay] = useState(false);
+  const editStay = () => setEditingStay(true);
+
+  const share = () =>
+    shareLink({
+      title: stay ? `${hotel.name}, ${formatDates(stay)}` : hotel.name,
+      path: `/hotel/${hotel.id}`,
+      params: stay ? stayParams(stay) : {},
+    });
+
+  return (
+    <Screen
+      bleed
+      scrollRef={scrollRef}
+      scrollEventThrottle={32}
+      onScroll={scroll.onScroll}
+      header={
+        <HotelBar
+          solid={scroll.isPastPhotos}
+          title={hotel.name}
+          subtitle={stay ? `${formatDates(stay)} · totals include taxes and fees` : 'No dates yet'}
+          onShare={share}
+          onLayout={scroll.measureBar}
+        />
+      }
+      footer={
+        (!scroll.isAtRooms || table.isUnsorted || search.needsRefresh) && (
+          <HotelFooter
+            search={search}
+            table={table}
+            onSeeRooms={scroll.goToRooms}
+            onEditStay={editStay}
+          />
+        )
+      }
+    >
+      <Gallery name={hotel.name} photoUrls={hotel.photoUrls} />
+      <Column gap="lg" onLayout={scroll.measureAboveRooms} style={styles.summary}>
+        <HotelSummary hotel={hotel} fit={fit} isPricing={search.isAsking} />
+        {details.isLoadingError && (
+          <Notice
+            tone="bad"
+            message="The address, photos and tips didn't load."
+            action={{ title: 'Retry', onPress: () => details.refetch() }}
+          />
+        )}
+      </Column>
+      <Column gap="xl" style={styles.sections}>
+        <View ref={roomsRef} tabIndex={-1} style={styles.rooms}>
+          <Rooms
+            hotel={hotel}
+            stay={stay}
+            search={search}
+            table={table}
+            programme={fit.programme}
+            onEditStay={editStay}
+          />
+        </View>
+        <InsiderTips hotelId={hotel.id} tips={hotel.tips} />
+        <HotelLocation hotel={hotel} />
+      </Column>
+      <StaySheet
+        open={isEditingStay}
+        stay={stay}
+        timeZone={hotel.timeZone}
+        onClose={() => setEditingStay(false)}
+        onApply={(chosen) => router.setParams(stayParams(chosen))}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { padding: SPACE.gutter, paddingVertical: SPACE.md },
+  sections: { paddingHorizontal: SPACE.gutter },
+  rooms: { outlineStyle: 'solid', outlineWidth: 0 },
+});

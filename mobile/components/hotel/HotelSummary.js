@@ -1,0 +1,60 @@
+import { hasAnswers } from '@roomwren/rules/profile';
+import { StyleSheet } from 'react-native';
+import { AMENITY_LOOKS } from '../../constants/amenities';
+import { RADIUS, SPACE } from '../../constants/theme';
+import { useProfile } from '../../stores/profile';
+import ReviewScore from '../common/ReviewScore';
+import Stars from '../common/Stars';
+import MatchPanel from '../match/MatchPanel';
+import { Column, Icon, Row, Section, Skeleton, Text } from '../ui';
+
+function Amenities({ amenities }) {
+  const looks = Object.entries(AMENITY_LOOKS).filter(([amenity]) => amenities.includes(amenity));
+  if (looks.length === 0) return null;
+  return (
+    <Section title="Amenities">
+      <Row wrap role="list" style={styles.amenities}>
+        {looks.map(([amenity, { icon, label }]) => (
+          <Row key={amenity} role="listitem" style={styles.amenity}>
+            <Icon name={icon} size={18} />
+            <Text variant="small">{label}</Text>
+          </Row>
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+/** A hotel's name, class and address, how it suits the traveller, and what it has. */
+export default function HotelSummary({ hotel, fit, isPricing }) {
+  const profile = useProfile();
+  const whereabouts = [hotel.address, hotel.area ?? hotel.city?.name].filter(Boolean).join(' · ');
+  const isScored = hotel.centre && hasAnswers(profile);
+
+  return (
+    <Column gap="lg">
+      <Column gap="xs">
+        <Row spread>
+          <Text variant="display" level={1}>
+            {hotel.name}
+          </Text>
+          <ReviewScore score={hotel.reviewScore} />
+        </Row>
+        <Row>
+          <Stars stars={hotel.stars} />
+          <Text variant="small" tone="soft">
+            {whereabouts}
+          </Text>
+        </Row>
+      </Column>
+      {isScored && fit.match && <MatchPanel hotel={hotel} {...fit} />}
+      {isScored && !fit.match && isPricing && <Skeleton height={242} radius={RADIUS.lg} />}
+      <Amenities amenities={hotel.amenities} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  amenities: { columnGap: SPACE.lg },
+  amenity: { gap: 6 },
+});

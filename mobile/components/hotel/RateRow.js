@@ -1,0 +1,117 @@
+import { hasBreakfast, nightlyOf } from '@roomwren/rules/offers';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { formatTotal, priceOf } from '../../utils/money';
+import { cancellationWords, dueWords, formatShare, MEAL_WORDS } from '../../utils/offers';
+import { Button, Column, Icon, Row, Tag, Text, Touchable } from '../ui';
+import RateDetails from './RateDetails';
+
+// An expired offer can still be booked, because its price is checked again before payment.
+const STANDINGS = {
+  live: {},
+  waiting: { busy: true },
+  expired: { warning: 'Expired' },
+  offline: { disabled: true },
+  unconfirmed: { disabled: true, warning: 'No answer' },
+  gone: { disabled: true, warning: 'Sold out' },
+};
+
+/** @typedef {keyof typeof STANDINGS} Standing */
+
+function Terms({ offer, timeZone }) {
+  const perks = [
+    hasBreakfast(offer) && MEAL_WORDS[offer.meal],
+    offer.earnsPoints && 'Earns points',
+  ];
+  const notes = [perks.filter(Boolean).join(' · ') || MEAL_WORDS.none, dueWords(offer)];
+  return (
+    <Column style={styles.terms}>
+      <Row wrap style={styles.seller}>
+        <Text variant="bodyStrong">{offer.source.name}</Text>
+        {offer.bookableInApp ? (
+          <Tag label="In-app" />
+        ) : (
+          <Tag label="On site" icon="open-outline" tone="soft" />
+        )}
+      </Row>
+      <Text variant="caption" tone={offer.refundable ? 'good' : 'soft'}>
+        {cancellationWords(offer, timeZone)}
+      </Text>
+      {notes.filter(Boolean).map((note) => (
+        <Text key={note} variant="caption" tone="soft">
+          {note}
+        </Text>
+      ))}
+    </Column>
+  );
+}
+
+/**
+ * One seller's offer. It opens to its price breakdown and the seller's own wording.
+ * @param {{ rate: import('@roomwren/rules/rateTable').Rate, standing: Standing }} props
+ */
+export default function RateRow({
+  rate,
+  stay,
+  timeZone,
+  standing,
+  isLowest,
+  isOpen,
+  onToggle,
+  onBook,
+}) {
+  const { offer, roomLabel } = rate;
+  const { warning, busy, disabled } = STANDINGS[standing];
+  const total = formatTotal(offer);
+  const nightly = formatShare(nightlyOf(priceOf(offer).total, stay), offer);
+  const where = offer.bookableInApp ? '' : ", on the seller's site";
+
+  return (
+    <View testID="rate">
+      <Row>
+        <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.summary}>
+          <Terms offer={offer} timeZone={timeZone} />
+          <Column style={styles.price}>
+            <Row gap="xs">
+              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={13} tone="soft" />
+              <Text variant="heading">{total}</Text>
+            </Row>
+            <Text variant="caption" tone="soft">{`${nightly} a night`}</Text>
+            {warning && (
+              <Text variant="captionStrong" tone="caution">
+                {warning}
+              </Text>
+            )}
+          </Column>
+        </Touchable>
+        <Button
+          compact
+          title={busy ? '' : 'Book'}
+          variant={isLowest ? 'main' : 'outline'}
+          aria-label={`Book ${roomLabel} with ${offer.source.name}, ${total} in total${where}`}
+          busy={busy}
+          disabled={disabled || busy}
+          onPress={onBook}
+          style={styles.book}
+        />
+      </Row>
+      {isOpen && <RateDetails rate={rate} stay={stay} timeZone={timeZone} standing={standing} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Where both won't fit, as with rupiah or large text, the price drops under the terms.
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.xs,
+    paddingVertical: SPACE.md,
+  },
+  terms: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  seller: { columnGap: 6, rowGap: 0, marginBottom: 2 },
+  price: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
+  book: { minWidth: 60, gap: 0 },
+});

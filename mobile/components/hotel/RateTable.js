@@ -1,0 +1,56 @@
+import { isExpired } from '@roomwren/rules/offers';
+import { useState } from 'react';
+import useBookOffer from '../../hooks/useBookOffer';
+import { Column, Text } from '../ui';
+import PerkCosts from './PerkCosts';
+import RateRow from './RateRow';
+import RoomCard from './RoomCard';
+
+/** @returns {import('./RateRow').Standing} */
+function standingOf({ offer, gone }, search) {
+  if (gone) return 'gone';
+  if (search.isOffline) return 'offline';
+  if (search.isWaitingFor(offer.source)) return 'waiting';
+  if (offer.depth === 'list') return 'unconfirmed';
+  return isExpired(offer, search.now) ? 'expired' : 'live';
+}
+
+/** Every offer, by room. From the first touch, scroll or focus within it, its order holds still. */
+export default function RateTable({ hotel, stay, search, table, programme }) {
+  const bookOffer = useBookOffer();
+  const [opened, setOpened] = useState({});
+  const hold = search.isAsking ? table.hold : undefined;
+
+  const rowFor = (rate, place = rate.key) => (
+    <RateRow
+      rate={rate}
+      stay={stay}
+      timeZone={hotel.timeZone}
+      standing={standingOf(rate, search)}
+      isLowest={rate === table.lowest && rate.offer.shown !== null}
+      isOpen={Boolean(opened[place])}
+      onToggle={() => setOpened({ ...opened, [place]: !opened[place] })}
+      onBook={() => bookOffer({ offer: rate.offer, hotel, stay })}
+    />
+  );
+
+  return (
+    <Column gap="md" onTouchStart={hold} onPointerDown={hold} onWheel={hold} onFocus={hold}>
+      <PerkCosts table={table} programme={programme} rowFor={rowFor} />
+      {table.shown.map((room, at) => (
+        <RoomCard
+          key={room.key}
+          room={room}
+          hasLowest={room.rates.includes(table.lowest) && table.lowest.offer.shown !== null}
+          leastShown={Math.max(at ? 1 : 2, room.rates.findLastIndex(({ key }) => opened[key]) + 1)}
+          rowFor={rowFor}
+        />
+      ))}
+      <Text variant="caption" tone="soft">
+        {
+          "In-app offers are booked and paid for here. On site opens the seller's own site. Deadlines are in the hotel's time."
+        }
+      </Text>
+    </Column>
+  );
+}
