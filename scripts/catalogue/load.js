@@ -2,5 +2,5 @@
 
 export { loadAreas, loadDestinations, loadPlaces } from './load/destinations.js';
 export { loadExchangeRates } from './load/exchangeRates.js';
-export { loadSourceHotels, loadTips } from './load/hotelFacts.js';
+export { loadSourceHotels, loadTips } from './load/byHotel.js';
 export { loadHotels } from './load/hotels.js';

@@ -47,3 +47,26 @@ create table private.hotel_words (word text collate "C" primary key);
 alter table private.destination_names enable row level security;
 alter table private.hotel_names enable row level security;
 alter table private.hotel_words enable row level security;
+
+-- Whether two keys may be one hotel's, when publishers put them `metres` apart. The less the
+-- names agree, the nearer the pins must be.
+create function private.names_agree(one text, other text, city_id text, metres double precision)
+returns boolean language plpgsql stable set search_path = '' as $$
+declare
+  -- "Astoria II" and "Astoria Annex" stand beside "Astoria".
+  wing constant text := '\m(?:\d+|i{2,3}|annexe?|north|south|east|west)\M';
+  city_words constant text[] := array(
+    select name from private.destination_names
+    where name = any (string_to_array(one || ' ' || other, ' ')) and destination_id = city_id);
+  these constant text[] := tsvector_to_array(ts_delete(one::tsvector, city_words));
+  those constant text[] := tsvector_to_array(ts_delete(other::tsvector, city_words));
+begin
+  return these <> '{}' and those <> '{}'
+    and substring(one from wing) is not distinct from substring(other from wing)
+    and metres <= case
+      when these = those then 150
+      when these <@ those or these @> those then 60
+      when extensions.similarity(these::text, those::text) >= 0.6 then 30
+      else -1 end;
+end $$;
+revoke all on function private.names_agree from public, anon, authenticated;

@@ -49,7 +49,7 @@ begin
       select hit from unnest(ways) way, private.mend_destinations(way) hit
       union all
       select hit from private.mend_hotels(hotel_words) hit);
-  elsif not exists (select from unnest(hits) where score >= least_for_whole_name) then
+  elsif hotel_words <> '{}' and (select max(score) from unnest(hits)) < least_for_whole_name then
     hits := hits || array(select hit from private.mend_destinations(ways[1]) hit);
   end if;
   if hits = '{}' then

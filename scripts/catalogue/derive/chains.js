@@ -4,9 +4,9 @@ import { foldText } from '@roomwren/rules/text';
 // the chains' own pattern, the brand and then the city: "Conrad Tokyo", not "Regent Street Inn".
 const EVERYDAY_BRANDS = new Set(
   `adagio, aiden, cambria, canopy, clarion, conrad, courtyard, edition, element, garner, hampton,
-  jumeirah, la quinta, motto, nh, occidental, park inn, park plaza, raffles, regent, renaissance,
+  jumeirah, la quinta, miraval, motto, occidental, park inn, park plaza, raffles, regent, renaissance,
   spark, tempo, tivoli, tribe, tru, wingate, comfort hotel, kerry hotel, traders hotel, ji hotel,
-  even hotel`.split(/,\s+/),
+  even hotel, pullman, shangri la`.split(/,\s+/),
 );
 
 // Wordings that leave no doubt about a brand.
@@ -14,14 +14,17 @@ const SURE_WORDINGS = {
   'adagio access': 'adagio',
   'aparthotel adagio': 'adagio',
   'clarion inn': 'clarion',
+  'courtyard by marriott': 'courtyard',
+  'hampton by hilton': 'hampton',
   'hampton inn': 'hampton',
   'la quinta inn': 'la quinta',
-  'nh hotel': 'nh',
+  'quality hotel': 'quality inn',
   'ritz carlton': 'the ritz carlton',
 };
 
-// What follows these words is a neighbour or a former name, and Hilton Head is an island.
-const NOT_ITS_OWN = / (?:near|opposite|ex|former|formerly) .*| hilton head(?= )/g;
+// A neighbour or a former name; a pub or a street; an island; New Hampshire or an Indian highway.
+const NOT_ITS_OWN =
+  / (?:near|opposite|ex|former|formerly|fruher) .*| \S+ (?:arms|street|road) | hilton head | nh (?=\d|$)/g;
 
 /**
  * @param {{ code: string, name: string, brands: string[] }[]} chains
@@ -45,7 +48,7 @@ export function chainFinder(chains) {
   function fromName(name, cityName = '') {
     const isSure = (brand) =>
       !EVERYDAY_BRANDS.has(brand) ||
-      `${name} `.startsWith(`${brand} ${foldText(cityName).split(' ')[0]} `);
+      `${name.replace(/^hotel /, '')} `.startsWith(`${brand} ${foldText(cityName).split(' ')[0]} `);
     return known.get(brandsIn(name).find(isSure));
   }
 

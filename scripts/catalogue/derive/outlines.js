@@ -15,7 +15,8 @@ export const asMultiPolygon = ({ type, coordinates }) => ({
 
 /** A position on any GeoJSON geometry: its middle, where that lies inside it. */
 export function middleOf(geometry) {
-  const [lon, lat] = pointOnFeature(geometry).geometry.coordinates;
+  const point = geometry.type === 'Point' ? geometry : pointOnFeature(geometry).geometry;
+  const [lon, lat] = point.coordinates;
   return { lat, lon };
 }
 

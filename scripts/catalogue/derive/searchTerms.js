@@ -1,15 +1,16 @@
 import { countryName, foldName, hotelKey, tellingWords } from '@roomwren/rules/names';
 
 // Scores are on the scale of a city's fame, the logarithm of its population: 6 is a million people.
-const FAME = { area: 5, landmark: 4.5, station: 4.4, airport: 4.3, largeAirport: 5 };
+const FAME = { area: 5, landmark: 4.5, station: 4.4, airport: 4.3, largeAirport: 5.3 };
 const SMALLEST_POPULATION = 500;
 
 // What each sort of name adds to fame when its start, or the whole of it, is typed. Other names
 // count for little until they are whole, as their results look unrelated to the query.
 const OWN_NAME = { start: 0, whole: 1.5 };
-const OTHER_NAME = { start: -2.2, whole: 0.3 };
-const LATER_WORDS = { start: -1.2, whole: 0 };
+const OTHER_NAME = { start: -2.2, whole: 0.7 };
+const LATER_WORDS = { start: -1.2, whole: 0.1 };
 const SURROUNDINGS = { start: -2.6, whole: 0.2 };
+const HOLIDAY_REGION = { start: 0, whole: 2.6 };
 
 const COUNTRY_NICKNAMES = {
   AE: 'uae',
@@ -44,12 +45,13 @@ const laterWords = (name) =>
 
 /** Every folded name that finds a destination, with its scores. */
 export function destinationNames(destination) {
-  const { type, name, otherNames, leadingIn = [] } = destination;
+  const { type, name, otherNames, leadingIn = [], holidayRegions = [] } = destination;
   const fame = fameOf(destination);
   const own = foldName(name);
   const others = otherNames.map(foldName);
   const sorts = [
     [OWN_NAME, [own, foldName(destination.code ?? '')]],
+    [HOLIDAY_REGION, holidayRegions.map(foldName)],
     [OTHER_NAME, others],
     [LATER_WORDS, (type === 'city' ? [own] : [own, ...others]).flatMap(laterWords)],
     [SURROUNDINGS, leadingIn.map(foldName)],

@@ -1,0 +1,58 @@
+import { Command, Option } from 'commander';
+import { CommandError, runCommand } from '../lib/command.js';
+import { withDatabase } from '../lib/database.js';
+import { exportHotels } from './exportHotels.js';
+import { importFile } from './importFile.js';
+import { KINDS } from './kinds/index.js';
+import { loadDestinations } from './load.js';
+import { describeOutcome } from './tally.js';
+
+const program = new Command('npm run catalogue --').description('Loads and exports the catalogue.');
+
+function addImport(name, kind) {
+  const command = program
+    .command(`${name} <file>`)
+    .description(`import ${kind.summary}`)
+    .option('--dry-run', 'read and count, without a database')
+    .option('--json', 'print the counts as JSON')
+    .option('--rejects <file>', 'write every rejected row, with its reason, as CSV')
+    .option('--encoding <name>', 'such as windows-1252 or shift_jis', 'utf-8');
+  for (const { flags, description, choices, mandatory = false } of kind.options ?? []) {
+    const option = new Option(flags, description).makeOptionMandatory(mandatory);
+    command.addOption(choices ? option.choices(choices) : option);
+  }
+
+  const columns = {};
+  for (const [field, { option }] of Object.entries(kind.fields)) {
+    if (!option) continue;
+    command.option(`--${option} <column>`, 'for a column with an unusual name', (column) => {
+      columns[field] = column;
+    });
+  }
+
+  command.action(async (file, options) => {
+    const { tally, outcome } = await importFile(kind, file, { ...options, columns });
+    if (options.json) console.log(JSON.stringify({ ...tally.toJSON(), ...outcome }));
+    else console.log(`${tally}\n${outcome ? describeOutcome(outcome) : 'Nothing was saved.'}`);
+    if (tally.accepted === 0) {
+      throw new CommandError(`No row could be used. \`${name} --help\` says how to name columns.`);
+    }
+  });
+}
+
+program
+  .command('destinations')
+  .description("load the world's cities and airports; run this first")
+  .action(async () => {
+    console.log("Loading the world's cities and airports…");
+    console.log(describeOutcome(await withDatabase(loadDestinations)));
+  });
+
+for (const [name, kind] of Object.entries(KINDS)) addImport(name, kind);
+
+program
+  .command('export <file>')
+  .description('write every hotel, with our id, as CSV for partners')
+  .action((file) => withDatabase((client) => exportHotels(client, file)));
+
+await runCommand(() => program.parseAsync());

@@ -1,0 +1,139 @@
+import { wktToGeoJSON } from 'betterknown';
+import * as v from 'valibot';
+import { middleOf } from '../derive/outlines.js';
+import { Rejection, toText } from './values.js';
+
+/** @type {Record<string, import('./columns.js').Field>} */
+export const GEOMETRY_FIELDS = {
+  geometry: {
+    option: 'geometry',
+    names: 'geometry geom thegeom wkt geomwkt wktgeom geometrywkt geoshape geojson shape polygon',
+  },
+};
+
+/** @type {Record<string, import('./columns.js').Field>} */
+export const POSITION_FIELDS = {
+  latitude: {
+    option: 'lat',
+    names: `latitude lat latitud latitudine breitengrad breite breedtegraad enlem широта 緯度 纬度 위도
+      geolat gpslat latdd wgs84lat latwgs84 ylat y pointy ycoord coordy`,
+    like: /^(?!.*longitud).*latitud/,
+  },
+  longitude: {
+    option: 'lon',
+    names: `longitude lon lng long longitud longitudine langengrad lange lengtegraad boylam долгота
+      経度 经度 경도 geolon geolng gpslon gpslng londd wgs84lon lonwgs84 xlong x pointx xcoord coordx`,
+    like: /^(?!.*latitud).*longitud/,
+  },
+  latLon: {
+    option: 'lat-lon',
+    names: 'latlon latlng latlong latitudelongitude geopoint2d geopoint',
+  },
+  lonLat: { option: 'lon-lat', names: 'lonlat lnglat longlat longitudelatitude' },
+  pair: {
+    names: `coordinates coords coordonnees coordonneesgps coordenadas koordinaten geolocation
+      geolocalisation gps geo position point location`,
+  },
+  ...GEOMETRY_FIELDS,
+};
+
+const IN_ONE_COLUMN = ['latLon', 'lonLat', 'pair', 'geometry'];
+export const POSITION_NEEDS = [
+  ['latitude', ...IN_ONE_COLUMN],
+  ['longitude', ...IN_ONE_COLUMN],
+];
+
+const OFF_THE_GLOBE = 'coordinates are not WGS 84 degrees';
+const isOnGlobe = ([lon, lat]) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+
+const point = v.pipe(v.tuple([v.number(), v.number()]), v.check(isOnGlobe, OFF_THE_GLOBE));
+const line = v.pipe(v.array(point), v.nonEmpty());
+const ring = v.pipe(
+  line,
+  v.transform((spots) => (`${spots[0]}` === `${spots.at(-1)}` ? spots : [...spots, spots[0]])),
+  v.minLength(4),
+);
+const polygon = v.pipe(v.array(ring), v.nonEmpty());
+const shaped = (type, coordinates) => v.object({ type: v.literal(type), coordinates });
+const geometrySchema = v.variant('type', [
+  shaped('Point', point),
+  shaped('MultiPoint', line),
+  shaped('LineString', line),
+  shaped('MultiLineString', v.pipe(v.array(line), v.nonEmpty())),
+  shaped('Polygon', polygon),
+  shaped('MultiPolygon', v.pipe(v.array(polygon), v.nonEmpty())),
+]);
+
+const UNREADABLE = 'unreadable geometry';
+
+function parseGeometry(text) {
+  try {
+    return text.startsWith('{') ? JSON.parse(text) : wktToGeoJSON(text);
+  } catch {
+    throw new Rejection(UNREADABLE, text);
+  }
+}
+
+/** A GeoJSON geometry, from one or from its text or WKT, with its rings closed. */
+export function toGeometry(value) {
+  if (value === undefined) throw new Rejection('no coordinates');
+  const given = typeof value === 'string' ? parseGeometry(value.trim()) : value;
+  const result = v.safeParse(geometrySchema, given, { abortEarly: true, message: UNREADABLE });
+  if (!result.success) throw new Rejection(result.issues[0].message);
+  return result.output;
+}
+
+const DEGREES =
+  /^([NSEW])? ?([+-])?(\d+(?:\.\d+)?) ?[°º]? ?(?:([\d.]+) ?['′’] ?)?(?:([\d.]+) ?(?:["″”]|'') ?)?([NSEW])?$/i;
+
+/** Degrees from "48.85", "48,85", "2.35° W" or "48°51'24"N". */
+function toDegrees(value) {
+  if (typeof value === 'number') return value;
+  const text = String(value).trim().replace(',', '.').replace(/[−–]/, '-');
+  if (text && Number.isFinite(Number(text))) return Number(text);
+
+  const match = DEGREES.exec(text);
+  if (!match) throw new Rejection('unreadable coordinates', value);
+  const [, before = '', sign = '', degrees, minutes = 0, seconds = 0, after = ''] = match;
+  const size = Number(degrees) + minutes / 60 + seconds / 3600;
+  return /[-SW]/i.test(before + sign + after) ? -size : size;
+}
+
+function toPair(value) {
+  const text = toText(value).replace(/[()[\]]/g, '');
+  // The bare comma comes last, as it may be a decimal mark.
+  const splits = [';', ', ', ' ', ','].map((separator) => text.split(separator));
+  const pair = Array.isArray(value) ? value : splits.find(({ length }) => length === 2);
+  if (!pair) throw new Rejection('unreadable coordinates', value);
+  return pair.slice(0, 2).map(toDegrees);
+}
+
+// Overpass gives a way's outline as a list of { lat, lon }.
+const fromOverpass = (nodes) => ({
+  type: 'MultiPoint',
+  coordinates: nodes.map((node) => [node?.lon, node?.lat]),
+});
+
+function latThenLon({ latitude, longitude, latLon, lonLat, pair, geometry }) {
+  const isWkt = typeof pair === 'string' && /^\s*point/i.test(pair);
+  const shape = isWkt ? pair : geometry;
+  // A feature's own geometry is in degrees, where its "x" and "y" are often in a local grid.
+  if (latitude !== undefined && longitude !== undefined && !shape?.type) {
+    return [latitude, longitude].map(toDegrees);
+  }
+  if (latLon) return toPair(latLon);
+  if (lonLat) return toPair(lonLat).reverse();
+  // People write latitude first, and GeoJSON's lists have it last.
+  if (pair && !shape) return Array.isArray(pair) ? toPair(pair).reverse() : toPair(pair);
+  const { lat, lon } = middleOf(toGeometry(Array.isArray(shape) ? fromOverpass(shape) : shape));
+  return [lat, lon];
+}
+
+/** A row's position, from whichever of POSITION_FIELDS it has. */
+export function toPosition(values) {
+  const [lat, lon] = latThenLon(values);
+  if (!isOnGlobe([lon, lat])) throw new Rejection(OFF_THE_GLOBE, `${lat}, ${lon}`);
+  // What a failed geocoder leaves behind.
+  if (lat === 0 && lon === 0) throw new Rejection('no coordinates');
+  return { lat, lon };
+}

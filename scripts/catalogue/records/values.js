@@ -1,0 +1,81 @@
+import { format, isValid, parse } from 'date-fns';
+import { CommandError } from '../../lib/command.js';
+
+/** Why one row cannot be used. Not an Error: a dump may have millions, and none needs a trace. */
+export class Rejection {
+  /** @param {string} reason The same for every row with this fault. @param {unknown} [value] */
+  constructor(reason, value) {
+    this.reason = reason;
+    this.value = value === undefined ? undefined : String(value).slice(0, 80);
+  }
+}
+
+const ENTITIES = { '&amp;': '&', '&quot;': '"', '&apos;': "'", '&#39;': "'", '&nbsp;': ' ' };
+
+/** A cell as one tidy line of text; empty for anything but text or a number. */
+export const toText = (value) =>
+  typeof value !== 'string' && typeof value !== 'number'
+    ? ''
+    : String(value)
+        .toWellFormed()
+        .replace(/&(?:amp|quot|apos|#39|nbsp);/g, (entity) => ENTITIES[entity])
+        .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+        .trim()
+        // The marks with which an export keeps a spreadsheet from working a cell out.
+        .replace(/^'(?=[=+\-@])|^="(.*)"$/, '$1')
+        .normalize('NFC');
+
+/** Text that a record cannot do without. */
+export function neededText(value, what, mostChars = 200) {
+  const text = toText(value);
+  if (!text) throw new Rejection(`no ${what}`);
+  if (text.length > mostChars) throw new Rejection(`${what} over ${mostChars} characters`, text);
+  return text;
+}
+
+/** A list, whether the file has a real one or separates its items in a cell. */
+export const toList = (value, separator = /[,;|]/) =>
+  (Array.isArray(value) ? value : toText(value).split(separator)).map(toText).filter(Boolean);
+
+/**
+ * A number that may group its thousands. "1,234" stops the import unless `decimal` says which
+ * mark it has.
+ * @param {unknown} value
+ * @param {',' | '.'} [decimal]
+ */
+export function toAmount(value, decimal) {
+  if (typeof value === 'number') return value;
+  const text = toText(value).replace(/[ '’]/g, '');
+  if (!decimal && /^[1-9]\d{0,2},\d{3}$/.test(text)) {
+    throw new CommandError(`"${text}" can be read two ways. Add --decimal , or --decimal .`);
+  }
+  const hasDecimalComma = decimal ? decimal === ',' : /^[^,]*,[^,.]*$/.test(text);
+  return Number(
+    hasDecimalComma ? text.replaceAll('.', '').replace(',', '.') : text.replaceAll(',', ''),
+  );
+}
+
+const DAY_FORMATS = ['yyyy M d', 'yyyyMMdd', 'd MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy'];
+const NUMERIC_FORMATS = { dmy: ['d M yy', 'd M yyyy'], mdy: ['M d yy', 'M d yyyy'] };
+const TIME_OF_DAY = /[T ]\d\d?:\d\d.*/;
+
+/**
+ * A calendar day as YYYY-MM-DD. "01/02/2027" stops the import unless `order` says how to read it.
+ * @param {unknown} value
+ * @param {'dmy' | 'mdy'} [order]
+ */
+export function toDay(value, order) {
+  const text = toText(value).replace(TIME_OF_DAY, '');
+  // Nobody puts the month first with dots.
+  const known = order ?? (text.includes('.') ? 'dmy' : null);
+  const numeric = known ? NUMERIC_FORMATS[known] : Object.values(NUMERIC_FORMATS).flat();
+  const days = [...DAY_FORMATS, ...numeric]
+    .map((pattern) => parse(text.replace(/[-/., ]+/g, ' '), pattern, new Date()))
+    .filter((date) => isValid(date) && date.getFullYear() > 1900)
+    .map((date) => format(date, 'yyyy-MM-dd'));
+  if (days.length === 0) throw new Rejection('not a date', text);
+  if (days.some((day) => day !== days[0])) {
+    throw new CommandError(`"${text}" can be read two ways. Add --date-order dmy or mdy.`);
+  }
+  return days[0];
+}
