@@ -57,7 +57,7 @@ export function readAmount(typed, currency) {
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\p{Nd}/gu, westernDigit)
-    .replace(currency.toLowerCase(), '')
+    .replace(new RegExp(`${currency}(?![a-z])`, 'i'), '')
     .replace(/[\s'’]/g, '');
   if (text === '') return { amount: null };
   if (/^\D*[−–-]\d/.test(text)) return { problem: 'An amount cannot be negative.' };
