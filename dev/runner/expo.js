@@ -7,9 +7,10 @@ import { launch, run } from './processes.js';
 
 /** @typedef {{ apiUrl: string, publishableKey: string }} Backend */
 
-const expoOptions = ({ apiUrl, publishableKey }) => ({
+const expoOptions = ({ appSettings }, { apiUrl, publishableKey }) => ({
   cwd: join(ROOT, 'mobile'),
   env: {
+    ...appSettings,
     SUPABASE_URL: apiUrl,
     SUPABASE_PUBLISHABLE_KEY: publishableKey,
     // Roomwren uses none of Expo's hosted services.
@@ -20,8 +21,8 @@ const expoOptions = ({ apiUrl, publishableKey }) => ({
 });
 
 /** Starts Expo's development server, for the web and for phones. */
-export const startDevServer = ({ webPort }, backend) =>
-  launch('expo', ['start', '--port', String(webPort)], expoOptions(backend));
+export const startDevServer = (instance, backend) =>
+  launch('expo', ['start', '--port', String(instance.webPort)], expoOptions(instance, backend));
 
 /** The folder that holds an instance's release bundles. */
 export const bundlesDir = ({ dir }) => join(dir, 'dist');
@@ -36,7 +37,7 @@ export const buildApp = (instance, backend, platform) =>
   run(
     'npm',
     ['run', 'build', '--', '--platform', platform, '--output-dir', bundlesDir(instance)],
-    expoOptions(backend),
+    expoOptions(instance, backend),
   );
 
 /** Serves the built web app as a static host would, for as long as this process has other work. */

@@ -10,10 +10,12 @@ import { readSettings, ROOT } from '../../scripts/lib/settings.js';
  * @property {number} apiPort
  * @property {number} fakesPort
  * @property {number} webPort
+ * @property {Record<string, string>} [appSettings] Used in place of those in `.env`.
  * @property {string} host The address at which the app reaches this computer.
  */
 
 const { DEV_HOST, TEST_SLOT = '0' } = readSettings();
+const FAKES_OFFSET = 9;
 
 const instance = (project, firstPort, overrides) => ({
   project,
@@ -21,7 +23,7 @@ const instance = (project, firstPort, overrides) => ({
   firstPort,
   apiPort: firstPort + 1,
   webPort: firstPort + 7,
-  fakesPort: firstPort + 9,
+  fakesPort: firstPort + FAKES_OFFSET,
   host: '127.0.0.1',
   ...overrides,
 });
@@ -32,5 +34,13 @@ export const DEV_INSTANCE = instance('roomwren', 54320, {
   ...(DEV_HOST && { host: DEV_HOST }),
 });
 
+const firstTestPort = 24320 + 10 * Number(TEST_SLOT);
+
 /** What tests and benchmarks run against. TEST_SLOT lets several checkouts test at once. */
-export const TEST_INSTANCE = instance(`roomwren-test-${TEST_SLOT}`, 24320 + 10 * Number(TEST_SLOT));
+export const TEST_INSTANCE = instance(`roomwren-test-${TEST_SLOT}`, firstTestPort, {
+  // Crash reports go to the fakes' port, where nothing takes them and tests can watch them.
+  appSettings: {
+    SENTRY_DSN: `http://key@127.0.0.1:${firstTestPort + FAKES_OFFSET}/1`,
+    WEB_URL: '',
+  },
+});

@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useReducedMotion } from 'react-native-reanimated';
 import AppFrame from '../components/shell/AppFrame';
+import { guardScreen } from '../components/shell/CrashBoundary';
 import { COLORS } from '../constants/theme';
 import useLaunch from '../hooks/useLaunch';
 import { queryClient } from '../lib/queries';
@@ -19,6 +20,7 @@ export default function RootLayout() {
       <Lifecycle />
       <AppFrame>
         <Stack
+          screenLayout={guardScreen}
           screenOptions={{
             title: 'Roomwren',
             headerShown: false,
@@ -27,6 +29,7 @@ export default function RootLayout() {
           }}
         >
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+          <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
         </Stack>
       </AppFrame>
     </QueryClientProvider>

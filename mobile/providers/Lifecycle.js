@@ -1,15 +1,25 @@
 import { useEffect } from 'react';
+import { watchSession } from '../lib/auth';
 import { onActive } from '../lib/network';
 import { onStorageFailure } from '../lib/storage';
+import { forgetAccount, syncAccount } from '../stores/account';
 import { showToast } from '../stores/messages';
+import { saveProfileChanges } from '../stores/profileSync';
 import { refreshReference } from '../stores/reference';
+
+function catchUp() {
+  refreshReference();
+  syncAccount();
+}
 
 /** Runs what the app does by itself: at launch, and each time it is back online or in front. */
 export default function Lifecycle() {
   useEffect(() => {
-    refreshReference();
+    catchUp();
     const stops = [
-      onActive(refreshReference),
+      onActive(catchUp),
+      watchSession(forgetAccount),
+      saveProfileChanges(),
       onStorageFailure(() =>
         showToast("This device couldn't save your changes. Is it full?", 'bad'),
       ),

@@ -14,6 +14,7 @@ import Text from './Text';
  * @param {string} props.label
  * @param {boolean} [props.hideLabel] For a search box, whose icon and placeholder say enough.
  * @param {string} [props.hint]
+ * @param {string} [props.counter] Beside the label, such as "12 / 500".
  * @param {string} [props.error]
  * @param {string} [props.icon]
  * @param {import('react').ReactNode} [props.trailing]
@@ -22,6 +23,7 @@ export default function Field({
   label,
   hideLabel,
   hint,
+  counter,
   error,
   icon,
   trailing,
@@ -43,9 +45,16 @@ export default function Field({
   return (
     <Column gap="xs" style={style}>
       {!hideLabel && (
-        <Text variant="smallStrong" tone="soft" aria-hidden>
-          {label}
-        </Text>
+        <Row spread>
+          <Text variant="smallStrong" tone="soft" aria-hidden>
+            {label}
+          </Text>
+          {counter ? (
+            <Text variant="caption" tone="soft">
+              {counter}
+            </Text>
+          ) : null}
+        </Row>
       )}
       <Row style={[styles.box, focused && styles.focused, error && styles.invalid]}>
         {icon && <Icon name={icon} />}

@@ -1,0 +1,17 @@
+import { formatDates, formatDeadline } from './dates';
+
+test('dates are as short as they can be', () => {
+  const june = { checkIn: '2027-06-13', checkOut: '2027-06-14' };
+  expect(formatDates(june)).toBe('13–14 Jun');
+  expect(formatDates(june, { weekdays: true })).toBe('Sun 13 – Mon 14 Jun');
+  expect(formatDates({ checkIn: '2027-03-30', checkOut: '2027-04-02' })).toBe('30 Mar – 2 Apr');
+});
+
+test("a deadline shows in the hotel's time, and in the phone's where that differs", () => {
+  const deadline = '2027-10-26T00:00+09:00';
+  expect(formatDeadline(deadline, 'Asia/Tokyo', 'America/Los_Angeles')).toEqual({
+    hotel: '26 Oct, 00:00 hotel time',
+    device: '25 Oct, 08:00 your time',
+  });
+  expect(formatDeadline(deadline, 'Asia/Tokyo', 'Asia/Seoul').device).toBeNull();
+});
