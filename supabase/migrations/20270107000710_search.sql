@@ -129,7 +129,7 @@ begin
   returning id into search_id;
 
   return json_build_object(
-    'asks', claimed.asks,
+    'asks', claimed.asks, 'timeZone', destination -> 'timeZone',
     -- A little overdue, so that one purge serves many searches.
     'purgeDue', least((select min(purge_at) from public.rates), (select min(purge_at) from public.search_queries))
       < now() - interval '5 seconds',

@@ -86,7 +86,8 @@ export function readOfferId(id) {
   return parts && { answerId: parts[1], at: Number(parts[2]) };
 }
 
-function shownPrice(total, dueAtHotel, from, { currency, exchangeRates }) {
+/** @returns {import('./offers.js').ShownPrice | null} A price in the traveller's currency. */
+export function shownPrice(total, dueAtHotel, from, { currency, exchangeRates }) {
   const converted = convert(total, from, currency, exchangeRates);
   if (converted === null) return null;
   return {

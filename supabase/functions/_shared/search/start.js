@@ -16,8 +16,8 @@ async function checkStay(request) {
   if (problem) throw new ApiError(400, problem, STAY_MESSAGES[problem]);
 }
 
-async function finishSearch({ asks, purgeDue }, request) {
-  await fanOut(asks, request);
+async function finishSearch({ asks, timeZone, purgeDue }, request) {
+  await fanOut(asks, { ...request, timeZone });
   if (purgeDue) await rpc('purge_searches');
 }
 
