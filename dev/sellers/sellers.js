@@ -18,7 +18,7 @@
  * @property {boolean} [direct]
  * @property {boolean} [chainsOnly]
  * @property {{ prefix: string, hotels: string }} [ownIds] With a SQL test for the hotels it maps.
- * @property {'json' | 'opentravel'} protocol
+ * @property {'json' | 'opentravel-soap'} protocol
  */
 
 /**
@@ -115,7 +115,9 @@ export const SELLERS = [
     wording: 'hotel',
     plans: [saver, withMeal(flexible(2))],
     books: false,
+    protocol: 'opentravel-soap',
     currency: 'local',
+    per: 'room',
     direct: true,
     ownIds: { prefix: '00', hotels: 'chain_code is null and id % 60 = 0' },
   },

@@ -4,7 +4,9 @@ create table public.sources (
   id text primary key check (id ~ '^[a-z][a-z0-9-]{0,39}$'),
   name text not null,
   url text not null,
-  protocol text not null default 'json' check (protocol in ('json', 'opentravel')),
+  protocol text not null default 'json' check (protocol in ('json', 'opentravel', 'opentravel-soap')),
+  -- The address of a booking page, with {hotel}, {checkIn} and so on. OpenTravel replies have none.
+  link_template text,
   batch_size integer not null default 200 check (batch_size between 1 and 2000),
   -- Null serves every hotel.
   chain_codes text[],
@@ -16,7 +18,8 @@ create table public.sources (
   own_hotel_ids boolean not null default false,
   support_phone text,
   support_email text,
-  enabled boolean not null default true
+  enabled boolean not null default true,
+  constraint opentravel_hands_off check (protocol = 'json' or (link_template is not null and not books))
 );
 
 create table public.source_hotels (

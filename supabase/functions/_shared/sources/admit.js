@@ -2,6 +2,7 @@
 import { isCurrency } from '../rules/money.js';
 import { allInPrice, unitsOf } from '../rules/price.js';
 import { memoised } from './memoised.js';
+import { plainLine } from './plainLine.js';
 
 /**
  * @typedef {object} SourceOffer
@@ -20,22 +21,15 @@ import { memoised } from './memoised.js';
  * @property {string | null} deepLink Safe to open. Always there at full depth, and only then.
  */
 
-const ROOM_CHARS = 200;
 const LINK_CHARS = 2000;
-
-// Controls and lone surrogates, which Postgres may refuse, and overrides that reverse nearby text.
-const UNPRINTABLE = /[\s\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]+/gu;
-
-/** A source's text as one short line that is safe to store and to print. */
-export const plainLine = (text) => text.slice(0, ROOM_CHARS).replace(UNPRINTABLE, ' ').trim();
 
 function futureInstant(text) {
   const instant = new Date(text);
   return instant > Date.now() ? instant.toISOString() : null;
 }
 
-// Plain http passes only from a source that is itself on plain http, as in development.
-function safeLink(text, source) {
+/** A link in its normal form, or null if unsafe. Only a source on plain http may link to it. */
+export function safeLink(text, source) {
   if (!URL.canParse(text)) return null;
   const { protocol, username, password, href } = new URL(text);
   const allowed = protocol === 'https:' || (protocol === 'http:' && source.url.startsWith('http:'));
@@ -44,7 +38,7 @@ function safeLink(text, source) {
 
 /**
  * @param {object} source A `sources` row.
- * @param {import('./index.js').RateQuery} query
+ * @param {import('./search.js').RateQuery} query
  * @param {(reason: string, offer: object) => void} [onSkip]
  * @returns {(offers: object[]) => SourceOffer[]} Takes offers in the protocol's form, and returns
  *   those that can be shown.

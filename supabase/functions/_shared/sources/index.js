@@ -1,80 +1,17 @@
-import { env } from 'node:process';
-import { LIMITS } from '../rules/limits.js';
 import { offerGate } from './admit.js';
-import { jsonSearch } from './json.js';
+import { keyOf } from './keys.js';
 import { PARTNER_CALLS } from './protocol.js';
-import { bearer, post, postJson, SourceError, withDeadline } from './request.js';
+import { bearer, postJson, SourceError } from './request.js';
+import { search, searchRequests } from './search.js';
 
-export { SourceError };
+export { searchRequests, SourceError };
 
 /** @typedef {import('./admit.js').SourceOffer} SourceOffer */
-/** @typedef {import('../rules/stay.js').Stay} Stay */
 
 /**
- * `partnerIds` runs parallel to `hotelIds`, for a source with ids of its own.
- * @typedef {Stay & { hotelIds: string[], partnerIds?: string[], depth: 'list' | 'full',
- *   currency: string }} RateQuery
+ * @typedef {{ token: string, hotelId: string, partnerId?: string,
+ *   stay: import('../rules/stay.js').Stay }} Rate
  */
-
-/** @typedef {{ token: string, hotelId: string, partnerId?: string, stay: Stay }} Rate */
-
-/**
- * How one protocol asks about a batch of hotels, by the source's ids, and reads the reply.
- * @typedef {object} SearchProtocol
- * @property {(source: object, key: string | undefined, batch: RateQuery) =>
- *   import('./request.js').PartnerRequest} request
- * @property {(text: string, context: { source: object, query: RateQuery, onSkip?: Function }) =>
- *   object[]} read Returns offers in the JSON protocol's form.
- */
-
-const PROTOCOLS = { json: jsonSearch };
-
-// All sources share one worker's memory and processor time, so each gets a bounded part of them.
-const BATCHES_AT_ONCE = 40;
-const BYTES_PER_SEARCH = 2 * LIMITS.partnerReplyBytes;
-const OFFERS_PER_HOTEL = 500;
-
-/** The name of the function secret that holds a source's key. */
-export const keyName = (sourceId) => `SOURCE_KEY_${sourceId.toUpperCase().replaceAll('-', '_')}`;
-
-/** The HTTP requests that a query makes of a source: one for each batch of hotels. */
-export function searchRequests(source, query) {
-  const { depth, checkIn, checkOut, rooms, guests, currency } = query;
-  const ids = (query.partnerIds ?? query.hotelIds).map(String);
-  const key = env[keyName(source.id)];
-  const size = source.batch_size;
-  return Array.from({ length: Math.ceil(ids.length / size) }, (_, index) => {
-    const hotelIds = ids.slice(index * size, (index + 1) * size);
-    const batch = { hotelIds, depth, checkIn, checkOut, rooms, guests, currency };
-    return PROTOCOLS[source.protocol].request(source, key, batch);
-  });
-}
-
-async function search(source, query, { timeoutMs, onSkip } = {}) {
-  const requests = searchRequests(source, query);
-  const share = Math.floor(BYTES_PER_SEARCH / requests.length);
-  const admit = offerGate(source, query, onSkip);
-  const waiting = requests.entries();
-  const batches = [];
-
-  async function askInTurn(signal) {
-    for (const [index, request] of waiting) {
-      const text = await post(request, signal, Math.min(share, LIMITS.partnerReplyBytes));
-      const offers = PROTOCOLS[source.protocol].read(text, { source, query, onSkip });
-      if (offers.length > OFFERS_PER_HOTEL * query.hotelIds.length) {
-        throw new SourceError(
-          'too_large',
-          `The reply has over ${OFFERS_PER_HOTEL} offers a hotel.`,
-        );
-      }
-      batches[index] = admit(offers);
-    }
-  }
-
-  const lanes = requests.slice(0, BATCHES_AT_ONCE);
-  await withDeadline((signal) => Promise.all(lanes.map(() => askInTurn(signal))), timeoutMs);
-  return [].concat(...batches);
-}
 
 const rateFields = ({ token, hotelId, partnerId, stay: { checkIn, checkOut, rooms, guests } }) => ({
   token,
@@ -92,14 +29,14 @@ const rateFields = ({ token, hotelId, partnerId, stay: { checkIn, checkOut, room
 export function createRateSource(source) {
   const call = (name, body) =>
     postJson(`${source.url}/${name}`, {
-      headers: bearer(env[keyName(source.id)]),
+      headers: bearer(keyOf(source)),
       body,
       schema: PARTNER_CALLS[name].reply,
     });
 
   return {
     /**
-     * @param {RateQuery} query
+     * @param {import('./search.js').RateQuery} query
      * @param {{ timeoutMs?: number, onSkip?: (reason: string, offer: object) => void }} [options]
      * @returns {Promise<SourceOffer[]>} Every batch's offers; if one batch fails, all do.
      */

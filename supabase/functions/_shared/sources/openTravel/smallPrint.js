@@ -1,0 +1,108 @@
+// Finds mandatory charges that an offer mentions only in its prose.
+import { isCurrency } from '../../rules/money.js';
+import { Unreadable } from './unreadable.js';
+import { attribute, descendants, linesOf } from './xml.js';
+
+// `codes` are OpenTravel's Fee Tax Types. A charge that is `usuallyIncluded` counts only where the
+// words around it say that it is not.
+const CHARGES = [
+  {
+    words: /\b(resort|destination|facilit(y|ies)|amenit(y|ies)|urban) (fee|charge)s?\b/gi,
+    codes: ['12'],
+  },
+  {
+    words: /\b(mandatory|compulsory|obligatory)( [a-z]+){0,3} (fee|(sur)?charge|supplement)s?\b/gi,
+    codes: [],
+  },
+  { words: /\bfees (are )?(payable|due|to be paid) (at|locally|on arrival)\b/gi, codes: [] },
+  {
+    words:
+      /\b(city|local|touris[tm]|visitors?|municipal|bed|accommodation) (tax(es)?|levy|fee|dirham)\b|\btax is imposed\b|taxe de séjour|kurtaxe|ortstaxe|di soggiorno|tasa turística/gi,
+    codes: ['3', '13', '18'],
+    usuallyIncluded: true,
+  },
+  { words: /\b(service|cleaning) (fee|charge)s?\b/gi, codes: ['14'], usuallyIncluded: true },
+];
+
+const ON_TOP =
+  /\bnot (be )?includ|n't includ|\bexclu[ds]|\b(extra|additional|plus|on top|subject to)\b|non (inclu|compris)|nicht (in|ent)|no inclu/i;
+const AT_HOTEL = /\b(pay|payable|paid|due|collected|charged|applies|imposed)\b/i;
+const DENIED = /\b(no|without|waived?|zero)( [a-z]+)? $/i;
+const INCLUDES = /\binclu(des?|ding|sive of)\b:?[^:]*$/i;
+const INCLUDED = /^(included|inclus|inklusive|compris|waived)/i;
+const FILLER = /^(of|per|a|night|day|person|room|and|all|vat|tax(es)?|fees|is|are|already)$/i;
+const LUMP_SUM = /^:? (?:of )?[A-Z]{3} ?(\d+(?:\.\d+)?)(?![\d.,]* ?(?:per|a|each|\/|%))/;
+
+const CLAUSE_END = /[.!;|](?:\s|$)/;
+const CLAUSE_CHARS = 90;
+const TRIFLE = 0.01;
+
+const isItemisation = ({ name }) => name === 'taxes' || name === 'fees';
+const isOtherOffers = ({ name }) => ['roomtypes', 'rateplans', 'roomrates'].includes(name);
+
+function proseOf({ roomStay, hotel, rooms, plans, roomRates, services }) {
+  const nodes = new Set([
+    ...rooms,
+    ...plans,
+    ...roomRates,
+    ...services,
+    roomStay,
+    hotel ?? roomStay,
+  ]);
+  const skips = (node) => isItemisation(node) || isOtherOffers(node) || nodes.has(node);
+  return [...nodes].flatMap((node) => linesOf(node, skips)).join('. ');
+}
+
+function isItemised({ words, codes }, itemised) {
+  const wordsOf = (item) =>
+    descendants(item).map((node) => `${attribute(node, 'Name')} ${node.text}`);
+  return itemised.some(
+    (item) => codes.includes(attribute(item, 'Code')) || wordsOf(item).join(' ').search(words) >= 0,
+  );
+}
+
+// The words on each side of a match, as far as the ends of its sentence.
+function clauseOf({ 0: name, index, input }) {
+  const end = index + name.length;
+  const before = input
+    .slice(Math.max(0, index - CLAUSE_CHARS), index)
+    .split(CLAUSE_END)
+    .at(-1);
+  const [after] = input.slice(end, end + CLAUSE_CHARS).split(CLAUSE_END);
+  return { before, after, clause: before + name + after };
+}
+
+function isOwed({ usuallyIncluded }, { before, after, clause }) {
+  if (DENIED.test(before)) return false;
+  if (ON_TOP.test(clause)) return true;
+  const nextWord = after.match(/\p{L}+/gu)?.find((word) => !FILLER.test(word) && !isCurrency(word));
+  if (INCLUDED.test(nextWord)) return false;
+  return AT_HOTEL.test(clause) || !(usuallyIncluded || INCLUDES.test(before));
+}
+
+// Agencies repeat a hotel's notice of a small flat tax even where they have collected it.
+const isAmongTaxes = ({ usuallyIncluded }, { after, clause }, { tax, afterTax }) =>
+  usuallyIncluded &&
+  !ON_TOP.test(clause) &&
+  LUMP_SUM.exec(after)?.[1] < Math.min(tax, TRIFLE * afterTax);
+
+/**
+ * Throws {@link Unreadable} if a listing's text names a mandatory charge that its amounts lack.
+ * @param {import('./listings.js').Listing} listing
+ * @param {ReturnType<import('./amounts.js').priceOf>} price
+ * @param {(note: string) => void} note
+ */
+export function checkSmallPrint(listing, price, note) {
+  const prose = proseOf(listing);
+  for (const charge of CHARGES) {
+    if (isItemised(charge, price.itemised)) continue;
+    for (const match of prose.matchAll(charge.words)) {
+      const mention = clauseOf(match);
+      if (!isOwed(charge, mention)) continue;
+      if (!isAmongTaxes(charge, mention, price)) {
+        throw new Unreadable(`its text mentions a charge that its amounts lack: "${match[0]}"`);
+      }
+      note(`its text mentions a small ${match[0].toLowerCase()}, taken to be among its taxes`);
+    }
+  }
+}
