@@ -6,8 +6,17 @@ import { BREAKDOWNS, hangUp } from './breakdowns.js';
 import { createControlApp } from './control.js';
 import { createDesk } from './desk.js';
 import { createMarket } from './market.js';
+import { offerPage } from './offerPage.js';
+import { readAvailabilityRequest, writeAvailability } from './openTravel.js';
 import { sellerKey, SELLERS } from './sellers.js';
 import { createSteering } from './steering.js';
+
+const AS_JSON = {
+  type: 'application/json',
+  read: JSON.parse,
+  write: (reply) => JSON.stringify(reply),
+};
+const AS_XML = { type: 'text/xml', read: readAvailabilityRequest, write: writeAvailability };
 
 const BOOKING_DELAY_MS = 120;
 const CALLS_KEPT = 50_000;
@@ -46,7 +55,7 @@ export function createSellersApp({ baseUrl, databaseUrl }) {
     return call;
   }
 
-  async function respond(context, seller, call, request) {
+  async function respond(context, seller, call, act) {
     const steered = steering.take(call);
     const usualDelay = call.call === 'search' ? seller.delayMs : BOOKING_DELAY_MS;
     const dueAt = call.arrivedAt + (steered.delayMs ?? usualDelay);
@@ -54,32 +63,38 @@ export function createSellersApp({ baseUrl, databaseUrl }) {
     await sleepUntil(dueAt - WORK_MS);
     if (steered.mode in BREAKDOWNS) return BREAKDOWNS[steered.mode](context);
 
-    const response = context.json(await desk[call.call](seller, request, steered));
+    const response = await act(steered);
     await sleepUntil(dueAt);
     return steered.mode === 'drop_reply' ? hangUp(context) : response;
   }
 
-  const answer = (seller, name) => async (context) => {
+  const answer = (seller, name, format) => async (context) => {
     if (context.req.header('authorization') !== `Bearer ${sellerKey(seller)}`) {
       return context.text('The key is wrong.', 401);
     }
-    const { issues, output: request } = v.safeParse(
-      PARTNER_CALLS[name].request,
-      await context.req.json(),
-    );
+    const body = format.read(await context.req.text());
+    const { issues, output: request } = v.safeParse(PARTNER_CALLS[name].request, body);
     if (issues) return context.text(v.summarize(issues), 400);
     if (request.hotelIds?.length > seller.batchSize) return context.text('Too many hotels.', 413);
 
     const call = record(seller, name, request);
-    const response = await respond(context, seller, call, request);
+    const response = await respond(context, seller, call, async (steered) => {
+      const reply = await desk[name](seller, request, steered);
+      return context.body(format.write(reply, request), 200, { 'content-type': format.type });
+    });
     call.answeredAt = Date.now();
     return response;
   };
 
-  const app = new Hono().route('/control', createControlApp({ steering, desk, calls }));
+  const app = new Hono().route('/', createControlApp({ steering, desk, calls }));
   for (const seller of SELLERS) {
-    const names = seller.books ? Object.keys(PARTNER_CALLS) : ['search'];
-    for (const name of names) app.post(`/${seller.id}/${name}`, answer(seller, name));
+    app.get(`/${seller.id}/hotels/:hotelId`, offerPage(seller, { market, desk, steering }));
+    if (seller.protocol === 'json') {
+      const names = seller.books ? Object.keys(PARTNER_CALLS) : ['search'];
+      for (const name of names) app.post(`/${seller.id}/${name}`, answer(seller, name, AS_JSON));
+    } else {
+      app.post(`/${seller.id}`, answer(seller, 'search', AS_XML));
+    }
   }
   return app;
 }

@@ -30,19 +30,22 @@ const scaled = (priced, factor) => ({
   charges: priced.charges?.map((charge) => scaled(charge, factor)),
 });
 
-function confirmationCode(seller, bookingId) {
-  const digest = createHash('sha256').update(bookingId).digest('hex');
-  return `${seller.id.slice(0, 2)}-${digest.slice(0, 8)}`.toUpperCase();
+function reservationOf(seller, request, { room }) {
+  const digest = createHash('sha256').update(request.bookingId).digest('hex');
+  const confirmationCode = `${seller.id.slice(0, 2)}-${digest.slice(0, 8)}`.toUpperCase();
+  return { ...request, sellerId: seller.id, room, status: 'confirmed', confirmationCode };
 }
 
 /** Each call takes the seller, the request and the steering in force, and returns the reply. */
 export function createDesk({ market, baseUrl }) {
   const reservations = new Map();
+  // A booking id that was refused or cancelled never books.
+  const refusals = new Map();
   const reservationKey = (seller, { bookingId }) => `${seller.id} ${bookingId}`;
 
   function withTokenAndLink(seller, { checkIn, checkOut, rooms, guests, currency }, offer, index) {
     const token = `${currency}-${index}`;
-    const params = new URLSearchParams({ checkIn, checkOut, rooms, guests, currency, token });
+    const params = new URLSearchParams({ checkIn, checkOut, rooms, guests, token });
     const deepLink = `${baseUrl}/${seller.id}/hotels/${offer.hotelId}?${params}`;
     return { token, deepLink, ...offer };
   }
@@ -78,19 +81,13 @@ export function createDesk({ market, baseUrl }) {
   async function book(seller, request, steering) {
     const { offer } = await recheck(seller, request, steering);
     const key = reservationKey(seller, request);
-    if (!reservations.has(key)) {
+    if (!refusals.has(key) && !reservations.has(key)) {
       const reason = refusal(offer, request, steering);
-      if (reason) return { status: 'refused', reason };
-      reservations.set(key, {
-        ...request,
-        sellerId: seller.id,
-        room: offer.room,
-        status: 'confirmed',
-        confirmationCode: confirmationCode(seller, request.bookingId),
-      });
+      if (reason) refusals.set(key, reason);
+      else reservations.set(key, reservationOf(seller, request, offer));
     }
-    const reply = verify(seller, request, {});
-    return reply.status === 'confirmed' ? reply : { status: 'refused', reason: 'other' };
+    if (refusals.has(key)) return { status: 'refused', reason: refusals.get(key) };
+    return verify(seller, request, {});
   }
 
   function verify(seller, request, { mode }) {
@@ -105,6 +102,7 @@ export function createDesk({ market, baseUrl }) {
       if (mode === 'refuse') return { status: 'refused' };
       reservation.status = 'cancelled';
     }
+    refusals.set(reservationKey(seller, request), 'other');
     return { status: 'cancelled' };
   }
 
