@@ -1,7 +1,10 @@
 import { COLORS, faded } from './theme';
 
+const LAND = '#0E2240';
+
 export const MAP_COLORS = {
-  land: '#0E2240',
+  land: LAND,
+  backing: faded(LAND, 0.8),
   water: '#071327',
   park: '#12344A',
   road: COLORS.panel,

@@ -3,14 +3,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { between, cameraOn, moved, zoomed } from '../utils/map/camera';
 
 const FLIGHT_MS = 320;
+const LEAST_CLOSE_IN = 1.5;
 
 /** The drawn map's camera. It starts on the frame `home`, and from then on only people move it. */
 export default function useCamera(home, size) {
-  const [chosen, setChosen] = useState(null);
+  const [camera, setCamera] = useState(() => cameraOn(home, home, size));
   const flight = useRef(null);
   const reducedMotion = useReducedMotion();
-  const start = cameraOn(home, home, size);
-  const camera = chosen ?? start;
 
   useEffect(() => () => cancelAnimationFrame(flight.current), []);
 
@@ -19,7 +18,7 @@ export default function useCamera(home, size) {
     const began = Date.now();
     const step = () => {
       const share = reducedMotion ? 1 : (Date.now() - began) / FLIGHT_MS;
-      setChosen(share < 1 ? between(camera, target, 1 - (1 - share) ** 3) : target);
+      setCamera(share < 1 ? between(camera, target, 1 - (1 - share) ** 3) : target);
       if (share < 1) flight.current = requestAnimationFrame(step);
     };
     step();
@@ -29,10 +28,15 @@ export default function useCamera(home, size) {
     view: { ...camera, ...size },
     move(step) {
       cancelAnimationFrame(flight.current);
-      setChosen((latest) => moved({ ...(latest ?? start), ...size }, step));
+      setCamera((latest) => moved({ ...latest, ...size }, step));
     },
     zoomBy: (factor) => flyTo(zoomed(camera, factor)),
     panUp: (px) => flyTo({ ...camera, y: camera.y + px / camera.scale }),
-    show: (frame) => flyTo(cameraOn(home, frame, size)),
+    /** Goes to `frame`, and closer than now even where that frame would fill the window. */
+    closeIn(frame) {
+      const target = cameraOn(home, frame, size);
+      flyTo(zoomed(target, Math.max(1, (LEAST_CLOSE_IN * camera.scale) / target.scale)));
+    },
+    goHome: () => flyTo(cameraOn(home, home, size)),
   };
 }

@@ -17,17 +17,17 @@ import Placed from './Placed';
 import PriceTag from './PriceTag';
 import ScaleBar, { scaleBox } from './ScaleBar';
 
-function Drawing({ size, home, index, label, still, chosenId, onChoose, onPress, ...content }) {
-  const { view, move, zoomBy, panUp, show } = useCamera(home, size);
-  const at = (point) => toScreen(view, toPlane(home, point));
+function Drawing({ size, frame, index, label, still, chosenId, onChoose, onPress, ...content }) {
+  const { view, move, zoomBy, panUp, closeIn, goHome } = useCamera(frame, size);
+  const at = (point) => toScreen(view, toPlane(frame, point));
   const marks = content.marks.map((mark) => ({ ...at(mark), width: MARK_SIZE, height: MARK_SIZE }));
   const tags = placeTags(index, marks, view);
   const furniture = still ? [scaleBox(view)] : [scaleBox(view), controlsBox(view)];
   const labels = placeLabels(content, at, [...marks, ...tags, ...furniture], view);
 
-  function pressTag({ pins, y }) {
+  function pressTag(pins, y) {
     const closer = frameToPart(pins);
-    if (closer) return show(closer);
+    if (closer) return closeIn(closer);
     // The lower half is where a preview card floats.
     if (y > size.height / 2) panUp(y - size.height / 3);
     return onChoose(pins);
@@ -35,63 +35,66 @@ function Drawing({ size, home, index, label, still, chosenId, onChoose, onPress,
 
   const layers = (
     <>
-      <Ground origin={home} view={view} {...content} />
+      <Ground origin={frame} view={view} {...content} />
       <Names labels={labels} onPress={onPress} />
       {content.marks.map((mark) => (
         <Placed key={mark.icon} {...at(mark)}>
           <Mark {...mark} />
         </Placed>
       ))}
-      <ScaleBar scale={view.scale} />
+      {tags.map(({ x, y, pins, tag }) => {
+        const chosen = pins.some(({ id }) => id === chosenId);
+        return (
+          <Placed key={pins[0].id} x={x} y={y} touchable>
+            <Touchable
+              testID="map-pin"
+              aria-label={tag.label}
+              aria-pressed={chosen}
+              onPress={() => pressTag(pins, y)}
+              style={styles.target}
+            >
+              <PriceTag {...tag} chosen={chosen} />
+            </Touchable>
+          </Placed>
+        );
+      })}
     </>
   );
-  if (still) return layers;
 
   return (
     <>
-      <Gestures
-        label={label}
-        onMove={move}
-        onTap={(pixel) => onPress(fromPlane(home, fromScreen(view, pixel)))}
-      >
-        {layers}
-        {tags.map(({ x, y, pins, tag }) => {
-          const chosen = pins.some(({ id }) => id === chosenId);
-          return (
-            <Placed key={pins[0].id} x={x} y={y}>
-              <Touchable
-                testID="map-pin"
-                aria-label={tag.label}
-                aria-pressed={chosen}
-                onPress={() => pressTag({ pins, y })}
-                style={styles.target}
-              >
-                <PriceTag {...tag} chosen={chosen} />
-              </Touchable>
-            </Placed>
-          );
-        })}
-      </Gestures>
-      <Controls scale={view.scale} onZoom={zoomBy} onHome={() => show(home)} />
+      {still ? (
+        layers
+      ) : (
+        <Gestures
+          label={label}
+          onMove={move}
+          onTap={(pixel) => onPress(fromPlane(frame, fromScreen(view, pixel)))}
+        >
+          {layers}
+        </Gestures>
+      )}
+      <ScaleBar scale={view.scale} />
+      {!still && <Controls scale={view.scale} onZoom={zoomBy} onHome={goHome} />}
     </>
   );
 }
 
 /** A map drawn from our own data alone, with no tiles, key or network. Its props are MapCanvas's. */
-export default function DrawnMap({ frame, ...rest }) {
+export default function DrawnMap({ frame, pins, ...rest }) {
   const [size, setSize] = useState(null);
-  const index = indexPins(frame, rest.pins);
+  const index = indexPins(frame, pins);
   // A screen that is covered by another measures nothing, and must keep its view.
   const measure = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setSize({ width: layout.width, height: layout.height });
 
   return (
     <View testID="drawn-map" onLayout={measure} style={StyleSheet.absoluteFill}>
-      {size && <Drawing size={size} home={frame} index={index} {...rest} />}
+      {size && <Drawing size={size} frame={frame} pins={pins} index={index} {...rest} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.pill },
+  target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.lg },
 });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAP_COLORS } from '../../constants/map';
-import { faded, RADIUS, SPACE } from '../../constants/theme';
+import { RADIUS, SPACE } from '../../constants/theme';
 import { WIDEST_LABEL } from '../../utils/map/labels';
 import { Icon } from '../ui';
 import MapText from './MapText';
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.sm,
-    backgroundColor: faded(MAP_COLORS.land, 0.7),
+    backgroundColor: MAP_COLORS.backing,
   },
   flipped: { flexDirection: 'row-reverse' },
 });

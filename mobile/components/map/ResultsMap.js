@@ -13,7 +13,7 @@ import SpotPager from './SpotPager';
 const LEAST_SPAN_KM = 1;
 const LEAST_FEATURES_KM = 10;
 // The first view leaves out the furthest hotels, which would shrink the rest into one cluster.
-const FRAMED = { share: 0.7, atLeast: 20, atMost: 600 };
+const FRAMED = { share: 0.7, atLeast: 20, atMost: 400 };
 
 function openingFrame({ type, centres }, rows) {
   const hotels = rows.map(({ hotel }) => hotel).sort((a, b) => a.distanceKm - b.distanceKm);

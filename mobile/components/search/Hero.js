@@ -8,8 +8,8 @@ import { Text, Wordmark } from '../ui';
 const TALLEST = 288;
 // What the form and the tab bar need, so that Search stays in view on a small phone.
 const ROOM_BELOW = 380;
-const SHADE = [0.55, 0, 0.1, 0.8, 1].map((opacity) => faded(COLORS.screen, opacity));
-const SHADE_STOPS = [0, 0.3, 0.52, 0.8, 0.96];
+const SHADE = [0.5, 0, 0.05, 0.86, 1].map((opacity) => faded(COLORS.screen, opacity));
+const SHADE_STOPS = [0, 0.3, 0.5, 0.78, 0.92];
 
 /** The picture, wordmark and headline atop the Search tab. */
 export default function Hero() {

@@ -19,7 +19,7 @@ function besideMark(width) {
   return [{ dy: down }, { dy: -down }, { dx: across }, { dx: -across }];
 }
 const withinArea = (width) =>
-  [0, -0.5, 0.5, -1, 1, -1.6, 1.6].flatMap((lines) =>
+  [0, -0.5, 0.5, -1, 1, -1.6, 1.6, -2.2, 2.2].flatMap((lines) =>
     [0, -width / 3, width / 3].map((dx) => ({ dx, dy: lines * LINE })),
   );
 const iconOnPlace = (width) => [

@@ -6,11 +6,10 @@ import { KM_PER_DEGREE, toPlane } from './plane';
 /** @typedef {{ x: number, y: number, width: number, height: number }} Box By its centre, in pixels. */
 
 const TILE_PX = 512;
-const CLUSTER_PX = 68;
+const CLUSTER_PX = 58;
 const DEEPEST_ZOOM = 19;
 // Tags just outside the window still take part, so that those inside do not regroup during a pan.
 const OVERSCAN_PX = 160;
-const TAG_HEIGHT = 36;
 
 /** The width and height of a mark, such as the destination's. */
 export const MARK_SIZE = 38;
@@ -38,14 +37,20 @@ export const indexPins = (origin, pins) =>
 
 const byOrder = (a, b) => a.members[0].order - b.members[0].order;
 
+/** A little more than the size at which PriceTag draws a tag. */
+function roomFor({ price, count, score, matching }) {
+  const priceWidth = 1.25 * textWidth(price);
+  if (count === 1) return { width: priceWidth + (score === undefined ? 26 : 68), height: 36 };
+  const countsWidth = textWidth(`${count}${matching || ''}`) + (matching ? 76 : 60);
+  return { width: Math.max(countsWidth, priceWidth + 52), height: 48 };
+}
+
 function tagAt({ x, y }, members, marks) {
   const pins = members.sort((a, b) => a.order - b.order).map(({ pin }) => pin);
   const tag = tagOf(pins);
-  const extra = tag.count > 1 ? `+${tag.count - 1}` : String(tag.score ?? '');
-  const width = 26 + 1.15 * textWidth(tag.price) + (extra ? textWidth(extra) + 22 : 0);
-  const box = { x, y, width, height: TAG_HEIGHT };
+  const box = { x, y, ...roomFor(tag) };
   const covered = marks.find((mark) => overlap(box, mark));
-  if (covered) box.y = covered.y - (covered.height + TAG_HEIGHT + 1) / 2;
+  if (covered) box.y = covered.y - (covered.height + box.height + 1) / 2;
   return { ...box, members, pins, tag };
 }
 
@@ -68,8 +73,7 @@ export function placeTags(index, marks, view) {
     const under = placed.findIndex((other) => overlap(tag, other));
     if (under === -1) return placed.push(tag);
     const [other] = placed.splice(under, 1);
-    const larger = other.pins.length >= tag.pins.length ? other : tag;
-    return place(tagAt(larger, [...other.members, ...tag.members], marks));
+    return place(tagAt(other, [...other.members, ...tag.members], marks));
   }
 
   index
@@ -79,7 +83,7 @@ export function placeTags(index, marks, view) {
       const members = leaves.map(({ properties }) => properties);
       return tagAt(toScreen(view, fromDegrees(found.geometry.coordinates)), members, marks);
     })
-    .sort(byOrder)
+    .sort((a, b) => b.pins.length - a.pins.length || byOrder(a, b))
     .forEach((tag) => place(tag));
   return placed.filter((tag) => overlap(tag, windowOf(view))).sort(byOrder);
 }

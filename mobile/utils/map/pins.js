@@ -60,16 +60,15 @@ export function frameToPart(pins) {
 export function tagOf(pins) {
   const { name, price, score } = pins.reduce((low, pin) => (pin.amount < low.amount ? pin : low));
   const matching = pins.filter((pin) => pin.matches).length;
-  const matches = matching > 0;
   const sentence = (...parts) => parts.filter(Boolean).join(', ');
   if (pins.length === 1) {
     const scored = score !== undefined && `match score ${score}`;
-    const label = sentence(name, `${price} total`, scored, matches && 'Matches you');
-    return { label, price, count: 1, score, matches };
+    const label = sentence(name, `${price} total`, scored, matching && 'Matches you');
+    return { label, price, count: 1, score, matching };
   }
   const label = sentence(
     `${plural(pins.length, 'hotel')} from ${price} total`,
-    matches && plural(matching, 'matches you', 'match you'),
+    matching && plural(matching, 'matches you', 'match you'),
   );
-  return { label, price, count: pins.length, matches };
+  return { label, price, count: pins.length, matching };
 }
