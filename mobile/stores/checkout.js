@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 import { recheckRate, sendBooking } from '../lib/bookings';
 import { paymentReturnUrl } from '../lib/paymentReturn';
+import { overlap } from '../utils/trips';
 import { createSavedStore } from './savedStore';
 import { roomRequestFor } from './tips';
 import { rememberBooking } from './trips';
@@ -30,6 +31,8 @@ export const useCheckoutStore = createSavedStore('checkout', {
 });
 
 const { getState, setState } = useCheckoutStore;
+const isAt = (...phases) => phases.includes(getState().phase);
+const awaitsCard = () => isAt('card', 'unpaid');
 
 // Only the latest call's answer counts. Another offer, or signing out, makes every call stale.
 let latestCall = 0;
@@ -49,7 +52,8 @@ export const forgetCheckout = () => reset(NO_CHECKOUT);
 /** Makes an offer the one in hand. What was typed for the same hotel is kept, after its tips. */
 export function beginCheckout(trip) {
   const { draft, attempt } = getState();
-  if (attempt && draft?.rateId === trip.rateId) return;
+  // An attempt at the same nights that may have been paid for must be settled first.
+  if (attempt && draft && overlap(draft, trip) && !awaitsCard()) return;
   const tips = roomRequestFor(trip.hotel.id);
   const typed =
     draft?.hotel.id === trip.hotel.id ? draft.specialRequest.replace(draft.tips, '') : '';
@@ -61,10 +65,10 @@ export const keepForm = ({ guest, ...rest }) =>
   setState(({ draft }) => ({ guest, draft: draft && { ...draft, ...rest } }));
 
 function follow({ booking, sheetUrl }) {
-  const { phase, attempt } = getState();
+  const { attempt } = getState();
   rememberBooking(booking);
   if (booking.status === 'pending') {
-    const withSheet = phase === 'starting' ? 'card' : 'unpaid';
+    const withSheet = isAt('starting', 'card') ? 'card' : 'unpaid';
     setState({ phase: sheetUrl ? withSheet : 'waiting', payment: { booking, sheetUrl } });
   } else if (booking.status === 'failed') {
     reset({ problem: { code: booking.failure } });
@@ -78,8 +82,7 @@ function send(request) {
   return whileLatest(sendBooking(request), follow, (error) => {
     // Only a refusal shows that nothing was booked, and a lapsed sign-in hides even that.
     const wasRefused = error.status >= 400 && error.status < 500 && error.status !== 401;
-    if (wasRefused && (error.status !== 429 || getState().phase === 'starting'))
-      reset({ problem: error });
+    if (wasRefused && (error.status !== 429 || isAt('starting'))) reset({ problem: error });
     else setState({ phase: 'waiting' });
   });
 }
@@ -119,7 +122,7 @@ function recheck(details, { askAboutAnyChange } = {}) {
 
 /** Checks the price once more, then opens the card sheet. A second press does nothing. */
 export function pay(details) {
-  if (getState().phase !== 'editing') return;
+  if (!isAt('editing')) return;
   setState({ phase: 'starting', problem: null });
   recheck(details);
 }
@@ -128,23 +131,22 @@ export const openCardSheet = () => setState({ phase: 'card' });
 
 /** However the sheet ended, only the gateway knows whether it took a card: the server asks it. */
 export function closeCardSheet() {
-  const { phase, payment } = getState();
-  if (phase !== 'card' && phase !== 'unpaid') return;
+  if (!awaitsCard()) return;
   setState({ phase: 'confirming' });
-  send({ bookingId: payment.booking.id, sheetClosed: true });
+  send({ bookingId: getState().payment.booking.id, sheetClosed: true });
 }
 
 /** Asks what became of an attempt that got no outcome, now or before a restart. */
 export async function resumeCheckout() {
-  const { attempt, phase } = getState();
-  if (!attempt || !['editing', 'waiting', 'unpaid'].includes(phase)) return;
-  if (phase === 'editing') setState({ phase: 'confirming' });
+  const { attempt } = getState();
+  if (!attempt || !isAt('editing', 'waiting', 'unpaid')) return;
+  if (isAt('editing')) setState({ phase: 'confirming' });
   await send(attempt);
 }
 
 /** As the screen opens: carries on with an attempt, or checks the price while the form is filled. */
 export function openCheckout() {
-  const { draft, attempt, phase } = getState();
+  const { draft, attempt } = getState();
   if (attempt) resumeCheckout();
-  else if (draft && phase === 'editing') recheck();
+  else if (draft && isAt('editing')) recheck();
 }

@@ -1,3 +1,4 @@
+import { chargeOf, isCancellable } from '@roomwren/rules/booking';
 import { formatMoney } from './money';
 
 const NOT_CHARGED = 'You have not been charged.';
@@ -33,6 +34,10 @@ export const setbackOf = ({ code, message }) => ({
   tone: 'bad',
   ...SETBACKS[code],
 });
+
+/** The last button before the card: the amount, and a warning where it cannot be had back. */
+export const payWords = (offer, now, verb = 'Pay') =>
+  `${verb} ${formatMoney(chargeOf(offer), offer.currency)}${isCancellable(offer, now) ? '' : ' · non-refundable'}`;
 
 function refundWords({ settled, needsSupport, amount, currency }) {
   const sum = formatMoney(amount, currency);

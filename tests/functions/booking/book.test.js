@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { newAccount } from '../support/accounts.js';
+import { newAccount } from '../../support/accounts.js';
 import {
   BOOKED_ONCE,
   bookingCalls,
@@ -11,10 +11,10 @@ import {
   searchedOffer,
   settleAfter,
   voidedFor,
-} from '../support/booking.js';
-import { ledgerOf, presentCard } from '../support/gateway.js';
-import { reservations } from '../support/sellers.js';
-import { sql } from '../support/stack.js';
+} from '../../support/booking.js';
+import { ledgerOf, presentCard } from '../../support/gateway.js';
+import { reservations } from '../../support/sellers.js';
+import { sql } from '../../support/stack.js';
 
 const accounts = [];
 after(() => removeAccounts(...accounts));

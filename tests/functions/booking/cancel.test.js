@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { newAccount } from '../support/accounts.js';
+import { newAccount } from '../../support/accounts.js';
 import {
   BOOKED_ONCE,
   bookingCalls,
@@ -9,7 +9,7 @@ import {
   removeAccounts,
   searchedOffer,
   settleAfter,
-} from '../support/booking.js';
+} from '../../support/booking.js';
 
 const account = await newAccount();
 const me = bookingCalls(account.client);

@@ -1,0 +1,23 @@
+import { nightsOf } from '@roomwren/rules/stay';
+import { formatDay } from '../../utils/dates';
+import { formatParty, plural } from '../../utils/words';
+import Figure from '../trips/Figure';
+import HotelLine from '../trips/HotelLine';
+import { Card, Divider, Row, Tag } from '../ui';
+
+/** The hotel, the nights, and the room in the seller's own words. */
+export default function StaySummary({ trip: { hotel, stay, offer } }) {
+  return (
+    <Card gap="md">
+      <HotelLine hotel={hotel} caption={hotel.address} />
+      <Divider />
+      <Row spread wrap>
+        <Figure label="Check-in" value={formatDay(stay.checkIn)} />
+        <Tag label={plural(nightsOf(stay), 'night')} />
+        <Figure label="Check-out" value={formatDay(stay.checkOut)} />
+      </Row>
+      <Divider />
+      <Figure label={formatParty(stay)} value={offer.room} />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import { isCancellable } from '@roomwren/rules/booking';
+import { DEVICE } from '../../constants/device';
+import useNow from '../../hooks/useNow';
+import { standingOf } from '../../utils/bookingWords';
+import { formatInstant } from '../../utils/dates';
+import { MEAL_WORDS } from '../../utils/offers';
+import PriceBreakdown from '../hotel/PriceBreakdown';
+import { Card, Notice, Section } from '../ui';
+import CancelBooking from './CancelBooking';
+import Contacts from './Contacts';
+import Figure from './Figure';
+import Ticket from './Ticket';
+
+export default function TripDetail({ booking }) {
+  const now = useNow();
+  const { offer, stay, guestName, specialRequest, createdAt } = booking;
+  const { tone, message } = standingOf(booking);
+  return (
+    <>
+      {message && <Notice tone={tone === 'good' ? 'bad' : tone} message={message} />}
+      <Ticket booking={booking} now={now} />
+      <Contacts booking={booking} />
+      <Section title="Details">
+        <Card gap="md">
+          <Figure label="Lead guest" value={guestName} />
+          <Figure label="Room, as the seller names it" value={offer.room} />
+          <Figure label="Meals" value={MEAL_WORDS[offer.meal]} />
+          {specialRequest ? <Figure label="Your request" value={specialRequest} /> : null}
+          <Figure label="Made on" value={formatInstant(createdAt, DEVICE.timeZone, 'd MMMM y')} />
+        </Card>
+      </Section>
+      {booking.confirmationCode && (
+        <Section title="Receipt">
+          <Card>
+            <PriceBreakdown offer={{ ...offer, shown: offer }} stay={stay} />
+          </Card>
+        </Section>
+      )}
+      {booking.step === 'booked' && isCancellable(offer, now) && (
+        <CancelBooking booking={booking} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+// `npm run support`: what travellers wrote, and the bookings that need a person.
+import { writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { isDay, shiftDay, todayIn } from '@roomwren/rules/stay';
+import { InvalidArgumentError, program } from 'commander';
+import { CommandError, runCommand } from '../lib/command.js';
+import { withDatabase } from '../lib/database.js';
+import { asCsv, asText } from './output.js';
+import { readFeedback, readStuckBookings, resolveBooking } from './queues.js';
+
+function day(text) {
+  if (!isDay(text)) throw new InvalidArgumentError('Write the day as YYYY-MM-DD.');
+  return text;
+}
+
+const listing = (read, whenEmpty) => async (options) => {
+  const records = await withDatabase((client) => read(client, options));
+  if (!options.csv) {
+    console.log(asText(records) || whenEmpty);
+    return;
+  }
+  // npm runs scripts from the project's root, and says where the command was typed.
+  const file = resolve(process.env.INIT_CWD ?? '', options.csv);
+  await writeFile(file, asCsv(records), { mode: 0o600 }).catch((error) => {
+    throw new CommandError(`Cannot write ${file} (${error.code}).`);
+  });
+  console.log(`Saved ${records.length} to ${file}.`);
+};
+
+const listFeedback = listing(readFeedback, 'There is no feedback.');
+const listBookings = listing(readStuckBookings, 'No booking needs a person.');
+const CSV_OPTION = ['--csv <file>', 'save for a spreadsheet instead'];
+
+program.name('npm run support --');
+
+program
+  .command('inbox', { isDefault: true })
+  .description("show the bookings that need a person, and the last week's feedback")
+  .action(async () => {
+    console.log('BOOKINGS\n');
+    await listBookings({});
+    console.log('\nFEEDBACK, LAST 7 DAYS\n');
+    await listFeedback({ since: shiftDay(todayIn('UTC', new Date()), -7) });
+  });
+
+program
+  .command('feedback')
+  .description("list travellers' messages, newest first")
+  .option('--since <day>', 'only from this day (UTC) on', day)
+  .option(...CSV_OPTION)
+  .action(listFeedback);
+
+program
+  .command('bookings')
+  .description('list the bookings that cannot settle by themselves')
+  .option(...CSV_OPTION)
+  .action(listBookings);
+
+program
+  .command('resolve <booking>')
+  .description('clear the flag of a booking that has been dealt with')
+  .action(async (id) => {
+    await withDatabase((client) => resolveBooking(client, id));
+    console.log(`Booking ${id} is no longer flagged.`);
+  });
+
+await runCommand(() => program.parseAsync());
