@@ -59,7 +59,7 @@ export function createDesk({ market, baseUrl }) {
     const inFull = (hotel) =>
       offersAt(hotel).map((offer, index) => withTokenAndLink(seller, query, offer, index));
 
-    let offers = hotels.flatMap(query.depth === 'full' ? inFull : offersAt);
+    let offers = [].concat(...hotels.map(query.depth === 'full' ? inFull : offersAt));
     if (priceFactor) offers = offers.map((offer) => scaled(offer, priceFactor));
     if (mode in OFFER_FAULTS) offers = offers.map((offer) => ({ ...offer, ...OFFER_FAULTS[mode] }));
     return { offers };

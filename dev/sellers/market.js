@@ -101,7 +101,7 @@ export function createMarket(databaseUrl) {
 
     /** What a seller's own page shows of a hotel. */
     async brochure(id) {
-      const columns = 'name, stars, address, amenities, photo_urls, review_score';
+      const columns = 'name, stars, address, amenities, photo_urls, review_score, time_zone';
       return (await pool.query(`select ${columns} from hotels where id = $1`, [id])).rows[0];
     },
   };

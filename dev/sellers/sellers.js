@@ -44,7 +44,7 @@ export const SELLERS = [
   {
     name: 'Pillowpath',
     colour: '#7a2e8e',
-    delayMs: 280,
+    delayMs: 310,
     batchSize: 2000,
     coverage: 1,
     wording: 'portal',
@@ -55,7 +55,7 @@ export const SELLERS = [
   {
     name: 'Hotel direct',
     colour: '#1f2f46',
-    delayMs: 400,
+    delayMs: 420,
     batchSize: 500,
     coverage: 1,
     wording: 'hotel',

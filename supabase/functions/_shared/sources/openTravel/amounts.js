@@ -11,8 +11,8 @@ const BY_NIGHT = ['1', '19', '21'];
 const BY_GUEST = ['7', '20', '21'];
 const BY_STAY = ['12', '18', '20', '26'];
 
-// Itemised amounts are rounded one by one.
-const ROUNDING = 0.005;
+// Whether a difference between totals can hold some listed charges. Some systems round to whole units.
+const holds = (difference, listed) => difference >= listed - Math.min(1, listed / 10);
 
 const sum = (items, amountOf) => items.reduce((total, item) => total + amountOf(item), 0);
 const hasType = (node, type) => attribute(node, 'Type')?.toLowerCase() === type;
@@ -56,7 +56,8 @@ function moneyOf(node, amount, times = 1) {
   const itemised = itemisedTax(node, before, amount);
   const after = stated >= (before || 0) ? stated : before + itemised;
   const exclusive = all(node, 'Taxes/Tax').filter((tax) => hasType(tax, 'exclusive'));
-  if (before + sum(exclusive, (tax) => amount(tax, 'Amount', node) || 0) > after * (1 + ROUNDING)) {
+  const listed = sum(exclusive, (tax) => amount(tax, 'Amount', node) || 0);
+  if (after >= before && !holds(after - before, listed)) {
     throw new Unreadable('it lists a tax that its total lacks');
   }
   return { node, after: after * times, before: before * times, itemised: itemised * times };
@@ -113,11 +114,9 @@ function moneyOfStay({ roomStay, roomRates, rates }, stay, amount) {
     .map((node) => moneyOf(node, amount))
     .find(({ after }) => after > 0);
   if (!stated) return moneyOfRates(rates, stay, amount);
-  // A RoomRate for only part of the stay has a total too.
-  rateOfEachNight(
-    roomRates.map((node) => ({ node, ...periodOf(node) })),
-    stay,
-  );
+  // A RoomRate for only part of the stay has a total too, so each night must fall within it.
+  if (roomRates.length === 1)
+    rateOfEachNight([{ node: roomRates[0], ...periodOf(roomRates[0]) }], stay);
   return [stated];
 }
 
@@ -132,18 +131,12 @@ function feeForStay(fee, stay, amount) {
 // The mandatory fees that the total is not known to hold.
 function feesOutside(fees, parts, stay, amount) {
   const doubtful = fees.filter((fee) => !hasType(fee, 'inclusive'));
-  if (parts.some(({ node }) => isTrue(node, 'AdditionalFeesExcludedIndicator'))) {
-    if (doubtful.length === 0)
-      throw new Unreadable('its total excludes fees that it does not list');
-  } else {
-    const unexplained = sum(
-      parts,
-      (part) => part.after * (1 + ROUNDING) - part.before - part.itemised,
-    );
-    const listed = sum(doubtful, (fee) => feeForStay(fee, stay, amount) || amount(fee, 'Amount'));
-    if (isFalse(parts[0].node, 'AdditionalFeesExcludedIndicator') || unexplained >= listed)
-      return 0;
-  }
+  const flags = (is) => parts.some(({ node }) => is(node, 'AdditionalFeesExcludedIndicator'));
+  const unexplained = sum(parts, ({ after, before, itemised }) => after - before - itemised);
+  const listed = sum(doubtful, (fee) => feeForStay(fee, stay, amount) || amount(fee, 'Amount'));
+  if (flags(isTrue) && listed === 0) throw new Unreadable('its total excludes unlisted fees');
+  if (!flags(isTrue) && (flags(isFalse) || holds(unexplained, listed))) return 0;
+
   const outside = sum(doubtful, (fee) => feeForStay(fee, stay, amount));
   if (Number.isNaN(outside)) throw new Unreadable('it lists a fee whose total cannot be known');
   return outside;
@@ -179,7 +172,7 @@ export function priceOf(listing, stay, amount) {
   return {
     currency: [...currencies][0] ?? attribute(first(holders, 'Base'), 'CurrencyCode'),
     afterTax,
-    tax: afterTax - sum(parts, ({ before }) => before),
+    tax: afterTax - sum(parts, ({ before }) => before || NaN),
     feesOnTop: feesOutside(fees, parts, stay, amount),
     itemised: [...fees, ...all(nodes, 'Taxes/Tax').filter((tax) => !hasType(tax, 'exclusive'))],
   };

@@ -105,10 +105,10 @@ function ratesOf(roomRate) {
 }
 
 function servicesOf(reply, nodes) {
-  const places = all(nodes, 'ServiceRPHs/ServiceRPH').map((node) => attribute(node, 'RPH'));
-  return all(reply, 'Services/Service').filter((node) =>
-    places.includes(attribute(node, 'ServiceRPH')),
+  const places = new Set(
+    all(nodes, 'ServiceRPHs/ServiceRPH').map((node) => attribute(node, 'RPH')),
   );
+  return all(reply, 'Services/Service').filter((node) => places.has(attribute(node, 'ServiceRPH')));
 }
 
 /** @returns {Generator<Listing>} The offers in a reply. */

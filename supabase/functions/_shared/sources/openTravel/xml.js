@@ -1,4 +1,5 @@
 import { parseXml, XmlElement } from '@rgrove/parse-xml';
+import { memoised } from '../memoised.js';
 import { SourceError } from '../request.js';
 
 /**
@@ -6,9 +7,13 @@ import { SourceError } from '../request.js';
  * @typedef {{ name: string, attributes: Map<string, string>, children: Node[], text: string }} Node
  */
 
+const MOST_MARKS = 120_000;
 const CDATA_OR_BARE_AMPERSAND = /<!\[CDATA\[.*?(?:\]\]>|$)|&(?!#?\w{1,10};)/gs;
 
 const plainName = (name) => name.slice(name.indexOf(':') + 1).toLowerCase();
+
+// For the few names and paths in our own code, which every offer looks up again.
+const stepsOf = memoised((path) => path.toLowerCase().split('/'));
 
 function toNode(element) {
   const node = { name: plainName(element.name), attributes: new Map(), children: [], text: '' };
@@ -22,11 +27,21 @@ function toNode(element) {
   return node;
 }
 
+// Each tag and attribute costs far more memory and time than its bytes. Real replies have one in
+// every 20 characters or so.
+function isTooDense(text) {
+  const marks = /[<=]/g;
+  let allowed = Math.min(MOST_MARKS, 1000 + text.length / 10);
+  while (allowed > 0 && marks.test(text)) allowed -= 1;
+  return allowed <= 0;
+}
+
 /**
  * The parser reads no DTD, so a document's own entities are never expanded or fetched.
  * @returns {Node}
  */
 export function readXml(text) {
+  if (isTooDense(text)) throw new SourceError('too_large', 'The reply has too many tags.');
   // "Bed & breakfast" is the one slip in hand-built XML that has a single meaning.
   const mended = text.replace(CDATA_OR_BARE_AMPERSAND, (found) =>
     found === '&' ? '&amp;' : found,
@@ -40,20 +55,23 @@ export function readXml(text) {
 }
 
 /** An attribute's value; undefined where it is empty, or it or the node is missing. */
-export const attribute = (node, name) => node?.attributes.get(name.toLowerCase()) || undefined;
+export const attribute = (node, name) => node?.attributes.get(stepsOf(name)[0]) || undefined;
 
 export const isTrue = (node, name) => /^(true|1)$/i.test(attribute(node, name));
 export const isFalse = (node, name) => /^(false|0)$/i.test(attribute(node, name));
 
 /** The elements at a path, such as `RoomStays/RoomStay`, below a node or any of several. */
-export const all = (nodes, path) =>
-  path
-    .toLowerCase()
-    .split('/')
-    .reduce(
-      (found, step) => found.flatMap((node) => node.children.filter(({ name }) => name === step)),
-      [nodes].flat().filter(Boolean),
-    );
+export function all(nodes, path) {
+  let found = Array.isArray(nodes) ? nodes : [nodes];
+  for (const step of stepsOf(path)) {
+    const parents = found.filter(Boolean);
+    found = [];
+    for (const { children } of parents) {
+      for (const child of children) if (child.name === step) found.push(child);
+    }
+  }
+  return found;
+}
 
 export const first = (nodes, path) => all(nodes, path)[0];
 
@@ -67,7 +85,12 @@ export function descendants(node, skips = () => false, found = []) {
 /** Each piece of text within a node, with any HTML tags taken out. */
 export const linesOf = (node, skips) =>
   descendants(node, skips)
-    .map(({ text }) => text.replace(/(?:<[^<>]*>|\s)+/g, ' ').trim())
+    .map(({ text }) =>
+      text
+        .replace(/<[^<>]*>/g, ' ')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    )
     .filter(Boolean);
 
 export const escapeXml = (value) =>
