@@ -1,12 +1,11 @@
 // `npm run support`: what travellers wrote, and the bookings that need a person.
-import { writeFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { isDay, shiftDay, todayIn } from '@roomwren/rules/stay';
 import { InvalidArgumentError, program } from 'commander';
-import { CommandError, runCommand } from '../lib/command.js';
+import { runCommand } from '../lib/command.js';
+import { writeCsv } from '../lib/csv.js';
 import { withDatabase } from '../lib/database.js';
-import { asCsv, asText } from './output.js';
 import { readFeedback, readStuckBookings, resolveBooking } from './queues.js';
+import { asText } from './terminal.js';
 
 function day(text) {
   if (!isDay(text)) throw new InvalidArgumentError('Write the day as YYYY-MM-DD.');
@@ -15,16 +14,14 @@ function day(text) {
 
 const listing = (read, whenEmpty) => async (options) => {
   const records = await withDatabase((client) => read(client, options));
-  if (!options.csv) {
-    console.log(asText(records) || whenEmpty);
-    return;
+  if (records.length === 0) {
+    console.log(whenEmpty);
+  } else if (options.csv) {
+    await writeCsv(records, Object.keys(records[0]), options.csv);
+    console.log(`Saved ${records.length} to ${options.csv}.`);
+  } else {
+    console.log(asText(records));
   }
-  // npm runs scripts from the project's root, and says where the command was typed.
-  const file = resolve(process.env.INIT_CWD ?? '', options.csv);
-  await writeFile(file, asCsv(records), { mode: 0o600 }).catch((error) => {
-    throw new CommandError(`Cannot write ${file} (${error.code}).`);
-  });
-  console.log(`Saved ${records.length} to ${file}.`);
 };
 
 const listFeedback = listing(readFeedback, 'There is no feedback.');

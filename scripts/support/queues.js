@@ -9,6 +9,8 @@ const PROBLEMS = {
   stalled: 'The seller or the gateway has not answered for two hours. Is settle running?',
 };
 
+const instant = (date) => `${date.toISOString().slice(0, 16).replace('T', ' ')} UTC`;
+
 /** Feedback, newest first, from the day `since` if one is given. */
 export async function readFeedback(client, { since = '-infinity' }) {
   const { rows } = await client.query(
@@ -18,7 +20,8 @@ export async function readFeedback(client, { since = '-infinity' }) {
      where feedback.created_at at time zone 'UTC' >= $1 order by sent desc`,
     [since],
   );
-  return rows;
+  // Trimmed, so that no space hides a formula from the export's guard.
+  return rows.map((row) => ({ ...row, sent: instant(row.sent), message: row.message.trim() }));
 }
 
 /** The bookings that cannot settle by themselves, oldest first. */
@@ -35,7 +38,7 @@ export async function readStuckBookings(client) {
     booking: row.id,
     problem: PROBLEMS[row.flag],
     status: `${row.status} (${row.step})`,
-    since: row.step_since,
+    since: instant(row.step_since),
     hotel: row.hotel,
     stay: `${row.stay.checkIn} to ${row.stay.checkOut}`,
     seller: row.source_id,

@@ -28,11 +28,11 @@ after(async () => {
 const support = (...words) =>
   spawnSync('node', [`${ROOT}scripts/support/index.js`, ...words], {
     encoding: 'utf8',
-    env: { ...process.env, SUPABASE_DB_URL: stack.databaseUrl, INIT_CWD: folder },
+    env: { ...process.env, SUPABASE_DB_URL: stack.databaseUrl },
   });
 
 function exported(...words) {
-  assert.equal(support(...words, '--csv', 'out.csv').status, 0);
+  assert.equal(support(...words, '--csv', join(folder, 'out.csv')).status, 0);
   const text = readFileSync(join(folder, 'out.csv'), 'utf8');
   assert.ok(text.startsWith('\uFEFF'));
   return parse(text, { bom: true, columns: true });
