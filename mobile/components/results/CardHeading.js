@@ -23,4 +23,4 @@ export default function CardHeading({ hotel, whereabouts }) {
   );
 }
 
-const styles = StyleSheet.create({ whereabouts: { columnGap: 6, rowGap: 2, marginTop: 2 } });
+const styles = StyleSheet.create({ whereabouts: { gap: 2, columnGap: 6, marginTop: 2 } });

@@ -2,6 +2,7 @@ import { AMENITIES } from '@roomwren/rules/amenities';
 import { NO_FILTERS } from '@roomwren/rules/filters';
 import { StyleSheet } from 'react-native';
 import { AMENITY_LOOKS } from '../../constants/amenities';
+import { SPACE } from "../../constants/theme";
 import { changeFilters, useFilterStore } from '../../stores/filters';
 import { FILTER_LABELS } from '../../utils/results';
 import { plural } from '../../utils/words';
@@ -89,4 +90,4 @@ export default function FilterSheet({ open, onClose, rows, currency }) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { rowGap: 0 }, show: { flex: 1 } });
+const styles = StyleSheet.create({ chips: { gap: 0, columnGap: SPACE.sm }, show: { flex: 1 } });
