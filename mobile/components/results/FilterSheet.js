@@ -2,7 +2,7 @@ import { AMENITIES } from '@roomwren/rules/amenities';
 import { NO_FILTERS } from '@roomwren/rules/filters';
 import { StyleSheet } from 'react-native';
 import { AMENITY_LOOKS } from '../../constants/amenities';
-import { SPACE } from "../../constants/theme";
+import { SPACE } from '../../constants/theme';
 import { changeFilters, useFilterStore } from '../../stores/filters';
 import { FILTER_LABELS } from '../../utils/results';
 import { plural } from '../../utils/words';

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import useHeldOrder from '../../hooks/useHeldOrder';
 import MatchHint from '../match/MatchHint';
 import HotelCard from './HotelCard';
 import NewOrderPill from './NewOrderPill';
+import RecyclingList from './RecyclingList';
 import ScopeNotice from './ScopeNotice';
 
 const HINT = { isHint: true };
@@ -70,7 +70,7 @@ export default function HotelList({ results, rows, searching, card, onTune }) {
   return (
     <View ref={frame} tabIndex={-1} onTouchStart={hold} onFocus={hold} style={styles.frame}>
       {risers !== null && <NewOrderPill risers={risers} onPress={applyNewOrder} />}
-      <FlashList
+      <RecyclingList
         ref={list}
         testID="hotel-list"
         data={[...cards.slice(0, CARDS_ABOVE_HINT), HINT, ...cards.slice(CARDS_ABOVE_HINT)]}
