@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import { minorDigits, toMajor } from '@roomwren/rules/money';
 import { offerGate } from '../../supabase/functions/_shared/sources/admit.js';
 import { plainLine } from '../../supabase/functions/_shared/sources/plainLine.js';
@@ -15,7 +16,7 @@ const ANY_DAY = '2000-01-01';
 
 async function readText(path) {
   try {
-    const bytes = await readFile(path);
+    const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path));
     const declared = /^<\?xml[^>]+encoding=["']((?:iso|windows)[\w-]+)/i.exec(
       bytes.toString('latin1', 0, 100),
     );

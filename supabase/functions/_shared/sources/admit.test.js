@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { statedOffer } from '../../../../tests/support/partner.js';
 import { forAll } from '../../../../tests/support/property.js';
 import { stayIn } from '../../../../tests/support/stays.js';
