@@ -31,7 +31,11 @@ export async function startStack(instance, { reset = false, sample = 'full' } = 
   const { databaseUrl } = stack;
   if (sample !== 'none') {
     await loadSample({ databaseUrl, picturesUrl: `${fakesUrl}/pictures`, size: sample });
-    await registerSellers({ databaseUrl, sellersUrl: `${fakesFromFunctions}/sellers` });
+    await registerSellers({
+      databaseUrl,
+      sellersUrl: `${fakesFromFunctions}/sellers`,
+      siteUrl: `${fakesUrl}/sellers`,
+    });
   }
 
   launch('node', ['dev/fakes.js'], {

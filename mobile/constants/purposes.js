@@ -2,17 +2,17 @@
 export const PURPOSE_LOOKS = {
   business: {
     label: 'Business',
-    hint: 'Close to where I need to be',
+    hint: 'Close to the work',
     picture: require('../assets/purpose-business.webp'),
   },
   leisure: {
     label: 'Leisure',
-    hint: 'Somewhere that guests love',
+    hint: 'Loved by its guests',
     picture: require('../assets/purpose-leisure.webp'),
   },
   both: {
     label: 'A bit of both',
-    hint: 'Good value, whatever the trip',
+    hint: 'Good value first',
     picture: require('../assets/purpose-both.webp'),
   },
 };

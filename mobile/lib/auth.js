@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from '@roomwren/rules/errors';
-import { AppState, Platform } from 'react-native';
+import { AppState, LogBox, Platform } from 'react-native';
 import { unreachable } from './api';
 import { SESSION_KEY, supabase } from './supabase';
 
 const { auth } = supabase;
+
+// The SDK logs each dropped request; in development its overlay would cover our own retry.
+LogBox.ignoreLogs([/Failed to fetch|Network request failed/]);
 
 const TAKEN = 'That address already has an account. Sign in to it instead.';
 const TOO_MANY = 'That was too many tries. Wait a minute, then try again.';

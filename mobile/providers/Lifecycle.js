@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import useInterruptedCheckout from '../hooks/useInterruptedCheckout';
 import { watchSession } from '../lib/auth';
 import { onActive } from '../lib/network';
 import { onStorageFailure } from '../lib/storage';
@@ -14,6 +15,7 @@ function catchUp() {
 
 /** Runs what the app does by itself: at launch, and each time it is back online or in front. */
 export default function Lifecycle() {
+  useInterruptedCheckout();
   useEffect(() => {
     catchUp();
     const stops = [

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 /** Checks a property over generated values. The seed is fixed, so a failure repeats. */
 export const forAll = (...arbitrariesThenCheck) =>

@@ -4,8 +4,8 @@ import { emptyProfile } from '@roomwren/rules/profile';
 
 export { expect };
 
-// The browser itself logs each refused or dropped request, which tests cause on purpose.
-const NETWORK_NOISE = /^Failed to load resource/;
+// Logged by the browser, the SDK and Reanimated about what the tests themselves arrange.
+const ARRANGED = /^Failed to load resource|^TypeError: Failed to fetch|Reduced motion setting/;
 
 /** Puts a saved store on the device before the app first opens. */
 export const saveOnDevice = (page, name, state) =>
@@ -43,7 +43,7 @@ export const test = base.extend({
       if (['warning', 'error'].includes(message.type())) complaints.push(message.text());
     });
     await run(page);
-    const unexpected = (text) => !NETWORK_NOISE.test(text) && !expectedConsole?.test(text);
+    const unexpected = (text) => !ARRANGED.test(text) && !expectedConsole?.test(text);
     expect(complaints.filter(unexpected)).toEqual([]);
   },
 });

@@ -14,9 +14,10 @@ const PLAIN_LETTERS = {
 /** Text as it is compared: lower case, no accents, and words parted by single spaces. */
 export const foldText = (text) =>
   text
+    .replace(/['’‘ʻ`´]/g, '')
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’‘ʻ`]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßæœøłđðþı]/g, (letter) => PLAIN_LETTERS[letter])
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .trim()

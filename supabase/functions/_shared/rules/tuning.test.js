@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { forAll } from '../../../../tests/support/property.js';
 import { MUST_HAVES } from './amenities.js';
 import { emptyProfile } from './profile.js';
