@@ -59,6 +59,7 @@ export function createDesk({ market, baseUrl }) {
     const inFull = (hotel) =>
       offersAt(hotel).map((offer, index) => withTokenAndLink(seller, query, offer, index));
 
+    // concat is faster than flatMap on thousands of short lists.
     let offers = [].concat(...hotels.map(query.depth === 'full' ? inFull : offersAt));
     if (priceFactor) offers = offers.map((offer) => scaled(offer, priceFactor));
     if (mode in OFFER_FAULTS) offers = offers.map((offer) => ({ ...offer, ...OFFER_FAULTS[mode] }));

@@ -138,10 +138,10 @@ test('a person steers a seller from the control page', async (t) => {
     fetch(`${stack.fakesUrl}/sellers`, {
       method: 'POST',
       body: new URLSearchParams({ sellerId, delayMs: 0, ...fields }),
-    });
+    }).then((response) => response.text());
   const total = async () => (await inFull(source, stayIn(36)))[0].total;
 
-  assert.match(await (await apply({ mode: 'fail' })).text(), /value="fail" selected/);
+  assert.match(await apply({ mode: 'fail' }), /value="fail" selected/);
   await assert.rejects(total(), { code: 'refused' });
   await apply({ mode: '', priceFactor: '' });
   const usual = await total();

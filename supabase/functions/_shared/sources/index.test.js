@@ -79,7 +79,7 @@ for (const [name, code, answer] of [
   ['sends a web page', 'malformed', () => '<h1>Back soon</h1>'],
   ['sends nothing', 'malformed', () => ''],
   ['sends null', 'malformed', () => null],
-  ['nests without end', 'malformed', () => `{"offers":${'['.repeat(1e5)}${']'.repeat(1e5)}}`],
+  ['nests without end', 'too_large', () => `{"offers":${'['.repeat(1e5)}${']'.repeat(1e5)}}`],
   ['gives an amount as text', 'malformed', offering({ amount: '200' })],
   ['gives an amount with decimals', 'malformed', offering({ amount: 199.5 })],
   ['gives a deadline with no offset', 'malformed', offering({ cancelUntil: '2030-04-29T18:00' })],

@@ -2,6 +2,8 @@ import * as v from 'valibot';
 import { readTextUpTo } from '../http/body.js';
 import { LIMITS } from '../rules/limits.js';
 
+const MOST_PARTS = 120_000;
+
 /** A partner gave no usable answer. After a call that changes something, the outcome is unknown. */
 export class SourceError extends Error {
   /**
@@ -71,7 +73,21 @@ export const jsonRequest = (url, headers, value) => ({
   body: JSON.stringify(value),
 });
 
+/**
+ * Once parsed, an object or a tag takes far more memory than its bytes, so a reply within the size
+ * limit could still exhaust the worker.
+ * @param {string} text
+ * @param {RegExp} partStart A global pattern for the first character of each part.
+ */
+export function refuseDense(text, partStart) {
+  const starts = new RegExp(partStart);
+  let allowed = Math.min(MOST_PARTS, 1000 + text.length / 10);
+  while (allowed > 0 && starts.test(text)) allowed -= 1;
+  if (allowed <= 0) throw new SourceError('too_large', 'The reply has too many parts.');
+}
+
 function parseJson(text) {
+  refuseDense(text, /[[{]/g);
   try {
     return JSON.parse(text);
   } catch {

@@ -24,21 +24,22 @@ import { bearer, jsonRequest, post, readJson, SourceError, withDeadline } from '
  *   memory and processor time, and XML costs more of both.
  */
 
-const openTravel = { read: readAvailability, bytesPerSearch: LIMITS.partnerReplyBytes };
+const MEGABYTE = 1024 * 1024;
+const BATCHES_AT_ONCE = 40;
+const OFFERS_PER_HOTEL = 500;
+
+const openTravel = { read: readAvailability, bytesPerSearch: 2 * MEGABYTE };
 
 /** @type {Record<string, SearchProtocol>} By `sources.protocol`. */
 export const PROTOCOLS = {
   json: {
     request: ({ url }, key, batch) => jsonRequest(`${url}/search`, bearer(key), batch),
     read: (text) => readJson(text, PARTNER_CALLS.search.reply).offers,
-    bytesPerSearch: 2 * LIMITS.partnerReplyBytes,
+    bytesPerSearch: 10 * MEGABYTE,
   },
   opentravel: { ...openTravel, request: plainRequest },
   'opentravel-soap': { ...openTravel, request: soapRequest },
 };
-
-const BATCHES_AT_ONCE = 40;
-const OFFERS_PER_HOTEL = 500;
 
 function batchesOf({ batch_size: size }, query) {
   const { depth, checkIn, checkOut, rooms, guests, currency } = query;

@@ -17,7 +17,9 @@ const holds = (difference, listed) => difference >= listed - Math.min(1, listed 
 const sum = (items, amountOf) => items.reduce((total, item) => total + amountOf(item), 0);
 const hasType = (node, type) => attribute(node, 'Type')?.toLowerCase() === type;
 const isChargedBy = (node, codes) =>
-  ['ChargeUnit', 'ChargeFrequency'].some((name) => codes.includes(attribute(node, name)));
+  ['ChargeUnit', 'ChargeFrequency', 'ChargeType'].some((name) =>
+    codes.includes(attribute(node, name)),
+  );
 
 /**
  * With DecimalPlaces="2", some systems write 12345 for 123.45, and others 123.45 or just 123. One
@@ -64,6 +66,7 @@ function moneyOf(node, amount, times = 1) {
 }
 
 function moneyOfRate(rate, nights, amount) {
+  if (isChargedBy(rate, BY_GUEST)) throw new Unreadable('its rate is for each guest');
   const unit = attribute(rate, 'RateTimeUnit')?.toLowerCase();
   const [base, total] = ['Base', 'Total'].map((name) => moneyOf(first(rate, name), amount));
   const isDaily = unit === 'day';

@@ -79,6 +79,7 @@ for (const [name, roomRate, reason] of [
     /night of 2030-05-03/,
   ],
   ['two rates for the same nights', rate(base(100)) + rate(base(80)), /several rates/],
+  ['a rate for each guest', rate(base(50), 'ChargeType="21"'), /each guest/],
   ['a weekly rate', rate(base(500), 'RateTimeUnit="Week"'), /neither by the night/],
   [
     'unlisted fees',

@@ -29,7 +29,7 @@ for (const [name, dress] of Object.entries({
   'in another case': (xml) =>
     xml.replaceAll('RoomStay', 'Roomstay').replace('HotelCode', 'hotelCode'),
   'as a string within SOAP': (xml) => inSoap(`<Result>${escapeXml(xml)}</Result>`),
-  'after a mark and a blank line': (xml) => `\ufeff\n<?xml version="1.0"?>${xml}`,
+  'after a mark and a blank line': (xml) => `\ufeff\r\n<?xml version="1.0"?>${xml}`,
 })) {
   test(`a reply is read ${name}`, () => {
     assert.deepEqual(summary(readOffers(dress(oneOffer())), 'hotelId', 'room', 'amount'), [

@@ -34,6 +34,7 @@ const FILLER = /^(of|per|a|night|day|person|room|and|all|vat|tax(es)?|fees|is|ar
 const LUMP_SUM = /^:? (?:of )?[A-Z]{3} ?(\d+(?:\.\d+)?)(?![\d.,]* ?(?:per|a|each|\/|%))/;
 
 const CLAUSE_END = /[.!;|](?:\s|$)/;
+const PROSE_CHARS = 100_000;
 const CLAUSE_CHARS = 90;
 const TRIFLE = 0.01;
 
@@ -94,6 +95,7 @@ const isAmongTaxes = ({ usuallyIncluded }, { after, clause }, { tax, afterTax })
  */
 export function checkSmallPrint(listing, price, note) {
   const prose = proseOf(listing);
+  if (prose.length > PROSE_CHARS) throw new Unreadable('its text is too long to check');
   for (const charge of CHARGES) {
     if (isItemised(charge, price.itemised)) continue;
     for (const match of prose.matchAll(charge.words)) {

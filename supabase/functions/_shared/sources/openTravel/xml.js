@@ -1,13 +1,13 @@
 import { parseXml, XmlElement } from '@rgrove/parse-xml';
 import { memoised } from '../memoised.js';
-import { SourceError } from '../request.js';
+import { refuseDense, SourceError } from '../request.js';
 
 /**
  * An XML element. Names are in lower case and have no prefix, because systems differ in both.
  * @typedef {{ name: string, attributes: Map<string, string>, children: Node[], text: string }} Node
  */
 
-const MOST_MARKS = 120_000;
+const PARTS = /[<=]|&(?!#?\w{1,10};)/g;
 const CDATA_OR_BARE_AMPERSAND = /<!\[CDATA\[.*?(?:\]\]>|$)|&(?!#?\w{1,10};)/gs;
 
 const plainName = (name) => name.slice(name.indexOf(':') + 1).toLowerCase();
@@ -27,25 +27,17 @@ function toNode(element) {
   return node;
 }
 
-// Each tag and attribute costs far more memory and time than its bytes. Real replies have one in
-// every 20 characters or so.
-function isTooDense(text) {
-  const marks = /[<=]/g;
-  let allowed = Math.min(MOST_MARKS, 1000 + text.length / 10);
-  while (allowed > 0 && marks.test(text)) allowed -= 1;
-  return allowed <= 0;
-}
-
 /**
  * The parser reads no DTD, so a document's own entities are never expanded or fetched.
  * @returns {Node}
  */
 export function readXml(text) {
-  if (isTooDense(text)) throw new SourceError('too_large', 'The reply has too many tags.');
-  // "Bed & breakfast" is the one slip in hand-built XML that has a single meaning.
-  const mended = text.replace(CDATA_OR_BARE_AMPERSAND, (found) =>
-    found === '&' ? '&amp;' : found,
-  );
+  refuseDense(text, PARTS);
+  const mended = text
+    // The parser takes quadratic time to remove carriage returns.
+    .replaceAll('\r', ' ')
+    // "Bed & breakfast" is the one slip in hand-built XML that has a single meaning.
+    .replace(CDATA_OR_BARE_AMPERSAND, (found) => (found === '&' ? '&amp;' : found));
   try {
     return toNode(parseXml(mended.trim(), { ignoreUndefinedEntities: true }).root);
   } catch (error) {
