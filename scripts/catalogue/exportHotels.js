@@ -2,7 +2,7 @@ import { writeCsv } from '../lib/csv.js';
 
 const PAGE_ROWS = 10_000;
 const COLUMNS = [
-  'hotel_id',
+  'roomwren_id',
   'name',
   'address',
   'city',
@@ -17,7 +17,7 @@ const COLUMNS = [
 async function* allHotels(client) {
   for (let lastId = 0; lastId !== undefined;) {
     const { rows } = await client.query(
-      `select hotel.id as hotel_id, hotel.name, address, city.name as city, hotel.country,
+      `select hotel.id as roomwren_id, hotel.name, address, city.name as city, hotel.country,
         hotel.lat as latitude, hotel.lon as longitude, stars, chain_code as chain,
         (select array_to_string(refs, '|') from private.hotel_names where hotel_id = hotel.id)
           as publisher_ids
@@ -26,7 +26,7 @@ async function* allHotels(client) {
       [lastId, PAGE_ROWS],
     );
     yield* rows;
-    lastId = rows.at(-1)?.hotel_id;
+    lastId = rows.at(-1)?.roomwren_id;
   }
 }
 

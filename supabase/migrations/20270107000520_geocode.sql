@@ -44,16 +44,18 @@ begin
     union all
     select hit from unnest(ways[2:]) way, private.find_hotels_in_city(way, hotel_words) hit);
 
-  if hits = '{}' then
+  if hotel_words = '{}' then
+    null; -- Only words such as "hotel" so far, which are no typo.
+  elsif hits = '{}' then
     hits := array(
       select hit from unnest(ways) way, private.mend_destinations(way) hit
       union all
       select hit from private.mend_hotels(hotel_words) hit);
-  elsif hotel_words <> '{}' and (select max(score) from unnest(hits)) < least_for_whole_name then
+    if hits = '{}' then
+      hits := array(select hit from private.guess_destinations(typed) hit);
+    end if;
+  elsif (select max(score) from unnest(hits)) < least_for_whole_name then
     hits := hits || array(select hit from private.mend_destinations(ways[1]) hit);
-  end if;
-  if hits = '{}' then
-    hits := array(select hit from private.guess_destinations(typed) hit);
   end if;
 
   -- Each sort of result gives way after its best few, so that none crowds the others out.

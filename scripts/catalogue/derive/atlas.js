@@ -6,11 +6,14 @@ import { CommandError } from '../../lib/command.js';
 
 const KM_PER_DEGREE = 111;
 const NEAREST_TOWNS = 30;
+const BATCH_SIZE = 50_000;
+// How far past a town's radius its name is still the best one for a hotel's whereabouts.
+const COUNTRYSIDE_KM = 25;
 // A town is part of a neighbour that reaches it and has this many times its people.
 const SUBURB_RATIO = 3;
 
 // By default geo-tz keeps every border that it has read, which comes to most of a gigabyte.
-setCache({ store: new LRUCache({ max: 2000 }) });
+setCache({ store: new LRUCache({ max: 50 }) });
 
 /** How far a city's hotels lie from its centre: from 5 km for a village to 25 km. */
 export const cityRadiusKm = (population) =>
@@ -18,6 +21,26 @@ export const cityRadiusKm = (population) =>
 
 const least = (items, measure) =>
   items.reduce((best, item) => (measure(item) < measure(best) ? item : best));
+
+const zoneOf = ({ timeZone, lat, lon }) => timeZone ?? zonesAt(lat, lon)[0];
+
+function fillZones(batch) {
+  const byStrip = (a, b) => Math.floor(a.lon / 3) - Math.floor(b.lon / 3) || a.lat - b.lat;
+  for (const record of batch.toSorted(byStrip)) record.timeZone = zoneOf(record);
+  return batch;
+}
+
+/**
+ * Passes records on in their order, with `timeZone` set. Looking up a batch from south to north,
+ * strip by strip, reads each stretch of border once, where a shuffled file would reread it.
+ */
+export async function* withTimeZones(records) {
+  const batch = [];
+  for await (const record of records) {
+    if (batch.push(record) === BATCH_SIZE) yield* fillZones(batch.splice(0));
+  }
+  yield* fillZones(batch);
+}
 
 /** Says which city, country and time zone a position belongs to. */
 export class Atlas {
@@ -83,14 +106,15 @@ export class Atlas {
    * @returns {{ city: object | null, country: string, timeZone: string }}
    */
   locate(record) {
-    const zones = record.timeZone ? [record.timeZone] : zonesAt(record.lat, record.lon);
-    const town = record.cityId ? this.#city(record.cityId) : this.#townAt(record, zones[0]);
-    const isNear = Boolean(record.cityId) || distanceKm(town, record) <= town.radiusKm + 25;
-    const isOffshore = zones[0].startsWith('Etc/');
+    const zone = zoneOf(record);
+    const town = record.cityId ? this.#city(record.cityId) : this.#townAt(record, zone);
+    const isNear =
+      Boolean(record.cityId) || distanceKm(town, record) <= town.radiusKm + COUNTRYSIDE_KM;
+    const isOffshore = zone.startsWith('Etc/');
     return {
       city: isNear ? town : null,
       country: record.country ?? town.country,
-      timeZone: isOffshore && isNear ? town.timeZone : zones[0],
+      timeZone: isOffshore && isNear ? town.timeZone : zone,
     };
   }
 

@@ -8,7 +8,7 @@ const SMALLEST_POPULATION = 500;
 // count for little until they are whole, as their results look unrelated to the query.
 const OWN_NAME = { start: 0, whole: 1.5 };
 const OTHER_NAME = { start: -2.2, whole: 0.7 };
-const LATER_WORDS = { start: -1.2, whole: 0.1 };
+const PART_OF_NAME = { start: -1.2, whole: 0.1 };
 const SURROUNDINGS = { start: -2.6, whole: 0.2 };
 const HOLIDAY_REGION = { start: 0, whole: 2.6 };
 
@@ -24,7 +24,7 @@ const COUNTRY_NICKNAMES = {
 const countryWords = new Map();
 function wordsForCountry(code) {
   if (!countryWords.has(code)) {
-    countryWords.set(code, `${code} ${countryName(code)} ${COUNTRY_NICKNAMES[code] ?? ''}`);
+    countryWords.set(code, `${countryName(code)} ${COUNTRY_NICKNAMES[code] ?? ''}`);
   }
   return countryWords.get(code);
 }
@@ -43,34 +43,45 @@ function fameOf({ type, kind, population = 0, isCapital, isLarge, otherNames }) 
 const laterWords = (name) =>
   [...name.matchAll(/ (?=\S{3})/g)].map(({ index }) => name.slice(index + 1));
 
-/** Every folded name that finds a destination, with its scores. */
-export function destinationNames(destination) {
-  const { type, name, otherNames, leadingIn = [], holidayRegions = [] } = destination;
-  const fame = fameOf(destination);
+/** "london heathrow airport" gives "london heathrow" and "heathrow" as well as its later words. */
+function partsOf(name) {
+  const bare = name.replace(/(?: international)? (?:airport|station)$/, '');
+  return [bare, ...laterWords(bare), ...laterWords(name)];
+}
+
+/** Every folded name that finds a destination, with what each adds to its fame. */
+function namesOf({ type, name, code = '', otherNames, leadingIn = [], holidayRegions = [] }) {
   const own = foldName(name);
   const others = otherNames.map(foldName);
-  const sorts = [
-    [OWN_NAME, [own, foldName(destination.code ?? '')]],
+  const bestFirst = [
+    [OWN_NAME, [own, code.toLowerCase()]],
     [HOLIDAY_REGION, holidayRegions.map(foldName)],
     [OTHER_NAME, others],
-    [LATER_WORDS, (type === 'city' ? [own] : [own, ...others]).flatMap(laterWords)],
+    [PART_OF_NAME, type === 'city' ? laterWords(own) : [own, ...others].flatMap(partsOf)],
     [SURROUNDINGS, leadingIn.map(foldName)],
   ];
 
-  const scores = new Map();
-  for (const [{ start, whole }, names] of sorts) {
-    for (const text of names) {
-      if (text && !scores.has(text))
-        scores.set(text, { text, start: fame + start, whole: fame + whole });
-    }
+  const names = new Map();
+  for (const [bonus, texts] of bestFirst) {
+    for (const text of texts) if (text && !names.has(text)) names.set(text, bonus);
   }
-  return [...scores.values()];
+  return names;
 }
 
-/** The words that may go with a destination's name in a query, such as "texas" with "paris". */
-export function destinationKeywords({ name, kind, code, city, regionCode, country }, region) {
-  const words = [name, kind, code, city?.name, region, regionCode, wordsForCountry(country)];
-  return words.filter(Boolean).map(foldName).join(' ');
+/**
+ * What finds a destination: its `names`, and the `keywords` that may go with one in a query, such
+ * as "texas" with "paris".
+ * @returns {{ fame: number, names: Map<string, { start, whole }>, keywords: string }}
+ */
+export function destinationTerms(destination, region) {
+  const { name, kind, code, city, regionCode, country } = destination;
+  const words = [name, kind, code, city?.name, region, wordsForCountry(country)];
+  return {
+    fame: fameOf(destination),
+    names: namesOf(destination),
+    // Codes stay out of the folding, which would take Montana's MT for "mount".
+    keywords: [foldName(words.join(' ')), regionCode, country].join(' ').toLowerCase(),
+  };
 }
 
 /** What finds a hotel by name: the values of its row in `private.hotel_names`. */

@@ -16,7 +16,10 @@ const OSM_LODGING = /hotel|motel|hostel|guest_house|apartment|chalet|resort|bed_
 function addressOf({ address, street, houseNumber, postcode, town }) {
   const line = toText(address) || (street && toText(`${toText(houseNumber)} ${toText(street)}`));
   if (!line) return null;
-  const locality = [postcode, town].map(toText).filter((part) => !line.includes(part));
+  // The app names the city anyway, so the town is only added to go with a postcode.
+  const locality = (postcode ? [postcode, town] : [])
+    .map(toText)
+    .filter((part) => !line.includes(part));
   return [line, locality.join(' ')].filter(Boolean).join(', ').slice(0, MOST_ADDRESS_CHARS);
 }
 

@@ -3,7 +3,7 @@ import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import { PassThrough, pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
-import iconv from 'iconv-lite';
+import { decodeStream } from 'iconv-lite';
 import { openPromise as openZip } from 'yauzl';
 import { CommandError } from '../../lib/command.js';
 
@@ -59,7 +59,7 @@ export async function* readText(path, { encoding = 'utf-8', onProgress }) {
   const bytes = joined(counted, /\.gz$/i.test(path) ? createGunzip() : new PassThrough());
   const charset = (await hasUtf16Mark(bytes)) ? 'utf-16' : encoding;
   try {
-    yield* joined(bytes, iconv.decodeStream(charset, { fatal: true }));
+    yield* joined(bytes, decodeStream(charset, { fatal: true }));
   } catch (error) {
     if (error.code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
     throw new CommandError(
