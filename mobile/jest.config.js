@@ -9,6 +9,7 @@ const ES_MODULES = [
   'standard-navigation',
   'supercluster',
   'kdbush',
+  'country-to-currency',
 ];
 
 const project = (platform) => ({

@@ -1,8 +1,12 @@
+import { once } from 'node:events';
 import pg from 'pg';
 import { CommandError } from './command.js';
 import { localStatus, readSettings } from './settings.js';
 
 const ADVICE = 'Set SUPABASE_DB_URL in .env, or run `npm start` for a local database.';
+
+// Postgres's codes for a missing table and a missing schema.
+const NOT_MIGRATED = ['42P01', '3F000'];
 
 function databaseUrl() {
   const { SUPABASE_DB_URL, SUPABASE_URL } = readSettings();
@@ -24,8 +28,17 @@ export async function withDatabase(work, url = databaseUrl()) {
   await client.connect().catch((error) => {
     throw new CommandError(`Cannot reach the database (${error.message || error.code}). ${ADVICE}`);
   });
+  const lost = once(client, 'error').then(([error]) => {
+    throw new CommandError(
+      `The database connection was lost (${error.message}). Run the command again.`,
+    );
+  });
   try {
-    return await work(client);
+    return await Promise.race([work(client), lost]);
+  } catch (error) {
+    throw NOT_MIGRATED.includes(error.code)
+      ? new CommandError('The database has no Roomwren tables yet. Apply the migrations first.')
+      : error;
   } finally {
     await client.end();
   }

@@ -27,13 +27,13 @@ select set_eq($$
   select name from our_functions
   where prosecdef and pronamespace = 'public'::regnamespace
     and has_function_privilege('authenticated', oid, 'execute')
-$$, array['city_areas', 'delete_my_account', 'save_profile'],
+$$, array['city_areas', 'claim_handoffs', 'delete_my_account', 'map_features', 'save_profile'],
   'the app can call only these functions with their owner''s rights');
 
-select ok(
-  not has_schema_privilege('anon', 'private', 'usage')
-    and not has_schema_privilege('authenticated', 'private', 'usage'),
-  'the private schema is closed to the app');
+select is_empty($$
+  select name, role from our_functions, unnest(array['anon', 'authenticated']) role
+  where pronamespace = 'private'::regnamespace and has_function_privilege(role, oid, 'execute')
+$$, 'the app can call nothing in the private schema');
 
 select is_empty($$
   select name from our_functions

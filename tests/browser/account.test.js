@@ -71,7 +71,7 @@ test('a refused or unreachable sign-in leaves a guest, with the reason and a ret
   await page.getByLabel('Password', { exact: true }).fill(password);
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText("can't reach Roomwren");
-  await button(page, 'Try again').click();
+  await button(page, 'Try again').press('Enter');
   await expect(page.getByText(email)).toBeVisible();
 });
 

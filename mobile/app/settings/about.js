@@ -55,7 +55,11 @@ export default function AboutScreen() {
   return (
     <Screen header={<Header title="About" onBack={goBack} />}>
       <Column gap="xs" style={styles.brand}>
-        <Image source={require('../../assets/icon.png')} alt="" style={styles.icon} />
+        <Image
+          source={require('../../assets/icon.png')}
+          accessibilityLabel=""
+          style={styles.icon}
+        />
         <Wordmark variant="display" />
         <Text variant="small" tone="soft">{`Version ${APP_VERSION}`}</Text>
       </Column>

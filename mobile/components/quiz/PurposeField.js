@@ -23,7 +23,7 @@ export default function PurposeField({ form }) {
                 onPress={() => handleChange(purpose)}
                 style={styles.card}
               >
-                <Image source={picture} alt="" style={styles.picture} />
+                <Image source={picture} accessibilityLabel="" style={styles.picture} />
                 <Column fill style={styles.words}>
                   <Text variant="heading">{label}</Text>
                   <Text variant="small" tone="soft">

@@ -30,7 +30,7 @@ export default function Welcome({ onStart, onSkip, onSignIn }) {
       <View style={[styles.picture, { paddingTop: top + SPACE.xl }]}>
         <Image
           source={require('../../assets/welcome.webp')}
-          alt=""
+          accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
         <LinearGradient

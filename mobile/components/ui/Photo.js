@@ -15,7 +15,6 @@ export default function Photo({ uri, label = '', icon = 'bed-outline', style, ch
         <Image
           source={uri}
           recyclingKey={uri}
-          alt={label}
           accessibilityLabel={label}
           contentFit="cover"
           style={StyleSheet.absoluteFill}
