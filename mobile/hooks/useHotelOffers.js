@@ -6,10 +6,11 @@ import { callFunction } from '../lib/api';
 import { followSearch } from '../lib/searchStream';
 import { useProfile } from '../stores/profile';
 import { replaceOffers } from '../stores/search';
+import { progressOf } from '../utils/results';
 import useNow from './useNow';
 import useOnline from './useOnline';
 
-const NOTHING_YET = { round: 0, asked: 0, statuses: {}, offersBySource: {} };
+const NOTHING_YET = { round: 0, sources: [], statuses: {}, offersBySource: {} };
 
 // Each source's earlier offers stand until it answers again, so a refresh never empties the page.
 async function askSources({ client, queryKey, signal }) {
@@ -32,7 +33,7 @@ async function askSources({ client, queryKey, signal }) {
     call: callFunction,
     request,
     signal,
-    onStart: ({ sources }) => publish({ asked: sources.length }),
+    onStart: ({ sources }) => publish({ sources }),
     onAnswers: (answers) => answers.forEach(take),
   });
   return found;
@@ -67,26 +68,23 @@ export default function useHotelOffers({ hotelId, stay, listOffers, refresh }) {
     retry: false,
     refetchOnWindowFocus: false,
   });
-  const { round, asked, statuses, offersBySource } = data ?? NOTHING_YET;
+  const { round, sources, statuses, offersBySource } = data ?? NOTHING_YET;
   const offers = useMemo(() => merged(listOffers, offersBySource), [listOffers, offersBySource]);
-  const outcomes = Object.values(statuses);
+  // Refreshing cannot be what a failing source's old prices need.
+  const hasLapsed = (offer) => statuses[offer.source.id] === 'ok' && isExpired(offer, now);
 
   return {
     offers,
     now,
     /** Changes each time that the sources are asked. */
     round: hashKey([queryKey, round]),
-    progress: {
-      asked,
-      done: outcomes.length,
-      unavailable: outcomes.filter((status) => status !== 'ok').length,
-    },
+    progress: progressOf(sources.map(({ id }) => ({ status: statuses[id] }))),
     error: isFetching ? null : error,
     isOffline: !online,
     isAsking: online && isFetching,
     isWaitingFor: (source) => isFetching && !statuses[source.id],
     needsDates: !stay || error?.code in STAY_MESSAGES,
-    needsRefresh: online && !isFetching && offers.some((offer) => isExpired(offer, now)),
+    needsRefresh: online && !isFetching && offers.some(hasLapsed),
     askAgain: () => refetch(),
   };
 }

@@ -17,7 +17,7 @@ function nextStep({ search, table, onSeeRooms, onEditStay }) {
 /** The hotel's lowest total, and the one thing to do next. */
 export default function HotelFooter(props) {
   const { search, table } = props;
-  const offer = table.lowest?.offer;
+  const offer = table.first?.offer;
   return (
     <Row wrap gap="md" testID="hotel-footer">
       {offer && (

@@ -29,11 +29,12 @@ import Rooms from './Rooms';
 export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
   const router = useRouter();
   const { shareLink } = useShare();
-  const { scrollRef, roomsRef, ...scroll } = useHotelScroll(GALLERY_HEIGHT);
+  const { scrollRef, roomsRef, tipsRef, ...scroll } = useHotelScroll(GALLERY_HEIGHT);
   const table = useRateTable(search, cardTerms);
   const fit = useHotelFit(hotel, lowestOffer(search.offers, cardTerms), stay);
   const [isEditingStay, setEditingStay] = useState(false);
   const editStay = () => setEditingStay(true);
+  const hasTips = hotel.tips.length > 0 || (hotel.hasTips && details.isFetching);
 
   const share = () =>
     shareLink({
@@ -54,7 +55,7 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
           title={hotel.name}
           subtitle={stay ? `${formatDates(stay)} · totals include taxes and fees` : 'No dates yet'}
           onShare={share}
-          onLayout={scroll.measureBar}
+          onLayout={scroll.measure('bar')}
         />
       }
       footer={
@@ -69,8 +70,13 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
       }
     >
       <Gallery name={hotel.name} photoUrls={hotel.photoUrls} />
-      <Column gap="lg" onLayout={scroll.measureAboveRooms} style={styles.summary}>
-        <HotelSummary hotel={hotel} fit={fit} isPricing={search.isAsking} />
+      <Column gap="lg" onLayout={scroll.measure('summary')} style={styles.summary}>
+        <HotelSummary
+          hotel={hotel}
+          fit={fit}
+          isPricing={search.isAsking}
+          onSeeTips={hasTips ? scroll.goToTips : null}
+        />
         {details.isLoadingError && (
           <Notice
             tone="bad"
@@ -79,20 +85,20 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
           />
         )}
       </Column>
-      <Column gap="xl" style={styles.sections}>
-        <View ref={roomsRef} tabIndex={-1} style={styles.rooms}>
-          <Rooms
-            hotel={hotel}
-            stay={stay}
-            search={search}
-            table={table}
-            programme={fit.programme}
-            onEditStay={editStay}
-          />
-        </View>
+      <View ref={roomsRef} tabIndex={-1} onLayout={scroll.measure('rooms')} style={styles.section}>
+        <Rooms
+          hotel={hotel}
+          stay={stay}
+          search={search}
+          table={table}
+          programme={fit.programme}
+          onEditStay={editStay}
+        />
+      </View>
+      <View ref={tipsRef} tabIndex={-1} style={[styles.section, styles.ending]}>
         <InsiderTips hotelId={hotel.id} tips={hotel.tips} />
         <HotelLocation hotel={hotel} />
-      </Column>
+      </View>
       <StaySheet
         open={isEditingStay}
         stay={stay}
@@ -105,7 +111,8 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { padding: SPACE.gutter, paddingVertical: SPACE.md },
-  sections: { paddingHorizontal: SPACE.gutter },
-  rooms: { outlineStyle: 'solid', outlineWidth: 0 },
+  summary: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.md },
+  // A section takes the focus only so that the keyboard carries on from there.
+  section: { paddingHorizontal: SPACE.gutter, outlineStyle: 'solid', outlineWidth: 0 },
+  ending: { gap: SPACE.xl, paddingTop: SPACE.xl },
 });

@@ -6,14 +6,14 @@ import { useProfile } from '../../stores/profile';
 import ReviewScore from '../common/ReviewScore';
 import Stars from '../common/Stars';
 import MatchPanel from '../match/MatchPanel';
-import { Column, Icon, Row, Section, Skeleton, Text } from '../ui';
+import { Column, Icon, List, ListRow, Row, Section, Skeleton, Text } from '../ui';
 
 function Amenities({ amenities }) {
   const looks = Object.entries(AMENITY_LOOKS).filter(([amenity]) => amenities.includes(amenity));
   if (looks.length === 0) return null;
   return (
     <Section title="Amenities">
-      <Row wrap role="list" style={styles.amenities}>
+      <Row wrap role="list">
         {looks.map(([amenity, { icon, label }]) => (
           <Row key={amenity} role="listitem" style={styles.amenity}>
             <Icon name={icon} size={18} />
@@ -26,7 +26,7 @@ function Amenities({ amenities }) {
 }
 
 /** A hotel's name, class and address, how it suits the traveller, and what it has. */
-export default function HotelSummary({ hotel, fit, isPricing }) {
+export default function HotelSummary({ hotel, fit, isPricing, onSeeTips }) {
   const profile = useProfile();
   const whereabouts = [hotel.address, hotel.area ?? hotel.city?.name].filter(Boolean).join(' · ');
   const isScored = hotel.centre && hasAnswers(profile);
@@ -50,11 +50,21 @@ export default function HotelSummary({ hotel, fit, isPricing }) {
       {isScored && fit.match && <MatchPanel hotel={hotel} {...fit} />}
       {isScored && !fit.match && isPricing && <Skeleton height={242} radius={RADIUS.lg} />}
       <Amenities amenities={hotel.amenities} />
+      {onSeeTips && (
+        <List>
+          <ListRow
+            icon="bulb-outline"
+            tone="caution"
+            label="Insider tips"
+            hint="Which rooms to request, and which to avoid"
+            onPress={onSeeTips}
+          />
+        </List>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  amenities: { columnGap: SPACE.lg },
-  amenity: { gap: 6 },
+  amenity: { gap: 6, paddingRight: SPACE.sm },
 });

@@ -28,7 +28,7 @@ function reasonFor({ search, onAnyTerms, onEditStay }) {
     return {
       icon: 'options-outline',
       title: 'No offers on these terms',
-      message: `There ${search.offers.length === 1 ? 'is' : 'are'} ${plural(search.offers.length, 'other')}.`,
+      message: `This hotel has ${plural(search.offers.length, 'offer')} on other terms.`,
       action: { title: 'Show all offers', onPress: onAnyTerms },
     };
   }
@@ -54,7 +54,7 @@ export default function NoRates(props) {
   if (props.search.isAsking) {
     return (
       <Column gap="md" accessible role="progressbar" aria-label="Finding rooms">
-        <Skeleton height={76} radius={RADIUS.lg} />
+        <Skeleton width="60%" height={20} />
         <Skeleton height={250} radius={RADIUS.lg} />
         <Skeleton height={180} radius={RADIUS.lg} />
       </Column>

@@ -1,32 +1,50 @@
 import { costOfPerk, ratesIn } from '@roomwren/rules/rateTable';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
 import { formatPrice } from '../../utils/money';
-import { Card, Column, Row, Text } from '../ui';
+import { Card, Icon, ListRow, Row, Text } from '../ui';
 
-function extraWords({ extra, approximate, rate }) {
-  if (extra === 0) return 'No extra';
-  return `${approximate ? '≈' : ''}+${formatPrice(extra, rate.offer.shown.currency)}`;
+const PERKS = {
+  refundable: { label: 'Free cancellation', icon: 'shield-checkmark-outline', tone: 'good' },
+  direct: { label: 'Booking direct', icon: 'business-outline', tone: 'link' },
+  points: { icon: 'ribbon-outline', tone: 'caution' },
+};
+
+function Extra({ cost: { extra, approximate, rate }, isOpen }) {
+  const amount = `${approximate ? '≈ ' : ''}+${formatPrice(extra, rate.offer.shown.currency)}`;
+  return (
+    <Row gap="xs" style={styles.extra}>
+      <Text variant="smallStrong" tone={extra ? 'text' : 'good'}>
+        {extra ? amount : 'No extra'}
+      </Text>
+      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={15} tone="soft" />
+    </Row>
+  );
 }
 
-function Tile({ label, cost, isOpen, onPress }) {
+function Perk({ perk, table, rowFor, ...words }) {
+  // The rate that was opened stays, even if a cheaper one then arrives.
+  const [openedKey, setOpenedKey] = useState(null);
+  const opened = ratesIn(table.shown).find(({ key }) => key === openedKey);
+  const cost = costOfPerk(table.sorted, perk);
+  const offered = cost && {
+    hint: `${cost.rate.offer.source.name} · ${cost.sameRoom ? 'same' : 'other'} room`,
+    trailing: <Extra cost={cost} isOpen={opened} />,
+    'aria-expanded': Boolean(opened),
+    onPress: () => setOpenedKey(opened ? null : cost.rate.key),
+  };
+
   return (
-    <Card
-      testID="perk"
-      selected={isOpen}
-      {...(cost ? { onPress, 'aria-expanded': isOpen } : { accessible: true })}
-      style={styles.tile}
-    >
-      <Text variant="captionStrong" tone="link">
-        {label}
-      </Text>
-      <Text variant="heading" tone={cost?.extra === 0 ? 'good' : 'text'}>
-        {cost ? extraWords(cost) : '–'}
-      </Text>
-      <Text variant="caption" tone="soft" numberOfLines={1}>
-        {cost?.sameRoom ? 'over the lowest' : (cost?.rate.roomLabel ?? 'No offer')}
-      </Text>
-    </Card>
+    <View testID={`perk-${perk}`}>
+      <ListRow {...PERKS[perk]} {...words} hint="No such offer" {...offered} style={styles.row} />
+      {opened && (
+        <View style={styles.rate}>
+          <Text variant="heading">{opened.roomLabel}</Text>
+          {rowFor(opened, perk)}
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -34,39 +52,23 @@ function Tile({ label, cost, isOpen, onPress }) {
  * What free cancellation, booking direct and, for a member, earning points each cost over the
  * lowest offer. Each opens to the rate that it means.
  */
-export default function PerkCosts({ table, programme, rowFor }) {
-  const [chosen, setChosen] = useState(null);
-  const labels = {
-    refundable: 'Free cancellation',
-    direct: 'Book direct',
-    ...(programme && { points: `Earn ${programme.name} points` }),
-  };
-  const rate = ratesIn(table.shown).find(({ key }) => key === chosen?.key);
-
+export default function PerkCosts({ programme, ...shared }) {
   return (
-    <Column gap="sm">
-      <Row wrap style={styles.tiles}>
-        {Object.entries(labels).map(([perk, label]) => {
-          const cost = costOfPerk(table.sorted, perk);
-          const isOpen = Boolean(rate) && chosen.perk === perk;
-          const toggle = () => setChosen(isOpen ? null : { perk, key: cost.rate.key });
-          return <Tile key={perk} label={label} cost={cost} isOpen={isOpen} onPress={toggle} />;
-        })}
-      </Row>
-      {rate && (
-        <Card testID="perk-rate" style={styles.rate}>
-          <Text variant="heading" level={3}>
-            {rate.roomLabel}
-          </Text>
-          {rowFor(rate, chosen.perk)}
-        </Card>
-      )}
-    </Column>
+    <Card flush style={styles.card}>
+      <Text variant="smallStrong" tone="soft" level={3} style={styles.title}>
+        Cost over the lowest offer
+      </Text>
+      <Perk perk="refundable" {...shared} />
+      <Perk perk="direct" {...shared} />
+      {programme && <Perk perk="points" label={`${programme.name} points`} {...shared} />}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: 10 },
-  rate: { paddingBottom: 0 },
+  card: { paddingTop: SPACE.md, paddingBottom: SPACE.sm, backgroundColor: 'transparent' },
+  title: { marginBottom: SPACE.xs, paddingHorizontal: SPACE.card },
+  row: { minHeight: 50, paddingVertical: SPACE.xs },
+  extra: { maxWidth: '42%' },
+  rate: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.card },
 });

@@ -1,4 +1,4 @@
-import { hasBreakfast, nightlyOf } from '@roomwren/rules/offers';
+import { nightlyOf } from '@roomwren/rules/offers';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { formatTotal, priceOf } from '../../utils/money';
@@ -19,11 +19,8 @@ const STANDINGS = {
 /** @typedef {keyof typeof STANDINGS} Standing */
 
 function Terms({ offer, timeZone }) {
-  const perks = [
-    hasBreakfast(offer) && MEAL_WORDS[offer.meal],
-    offer.earnsPoints && 'Earns points',
-  ];
-  const notes = [perks.filter(Boolean).join(' · ') || MEAL_WORDS.none, dueWords(offer)];
+  const points = offer.earnsPoints ? ' · Earns points' : '';
+  const notes = [MEAL_WORDS[offer.meal] + points, dueWords(offer)];
   return (
     <Column style={styles.terms}>
       <Row wrap style={styles.seller}>
@@ -111,7 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   terms: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  seller: { columnGap: 6, rowGap: 0, marginBottom: 2 },
+  seller: { gap: 6, marginBottom: 2 },
   price: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
   book: { minWidth: 60, gap: 0 },
 });

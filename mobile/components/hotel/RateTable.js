@@ -1,6 +1,7 @@
 import { isExpired } from '@roomwren/rules/offers';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import useBookOffer from '../../hooks/useBookOffer';
+import useScreenReaderHold from '../../hooks/useScreenReaderHold';
 import { Column, Text } from '../ui';
 import PerkCosts from './PerkCosts';
 import RateRow from './RateRow';
@@ -20,6 +21,9 @@ export default function RateTable({ hotel, stay, search, table, programme }) {
   const bookOffer = useBookOffer();
   const [opened, setOpened] = useState({});
   const hold = search.isAsking ? table.hold : undefined;
+  useScreenReaderHold(table.hold);
+  // A price that cannot be converted is never called the lowest.
+  const lowest = table.first?.offer.shown ? table.first : null;
 
   const rowFor = (rate, place = rate.key) => (
     <RateRow
@@ -27,7 +31,7 @@ export default function RateTable({ hotel, stay, search, table, programme }) {
       stay={stay}
       timeZone={hotel.timeZone}
       standing={standingOf(rate, search)}
-      isLowest={rate === table.lowest && rate.offer.shown !== null}
+      isLowest={rate === lowest}
       isOpen={Boolean(opened[place])}
       onToggle={() => setOpened({ ...opened, [place]: !opened[place] })}
       onBook={() => bookOffer({ offer: rate.offer, hotel, stay })}
@@ -36,15 +40,20 @@ export default function RateTable({ hotel, stay, search, table, programme }) {
 
   return (
     <Column gap="md" onTouchStart={hold} onPointerDown={hold} onWheel={hold} onFocus={hold}>
-      <PerkCosts table={table} programme={programme} rowFor={rowFor} />
       {table.shown.map((room, at) => (
-        <RoomCard
-          key={room.key}
-          room={room}
-          hasLowest={room.rates.includes(table.lowest) && table.lowest.offer.shown !== null}
-          leastShown={Math.max(at ? 1 : 2, room.rates.findLastIndex(({ key }) => opened[key]) + 1)}
-          rowFor={rowFor}
-        />
+        <Fragment key={room.key}>
+          <RoomCard
+            room={room}
+            hasLowest={room.rates.includes(lowest)}
+            isAsking={search.isAsking}
+            leastShown={Math.max(
+              at ? 1 : 2,
+              room.rates.findLastIndex(({ key }) => opened[key]) + 1,
+            )}
+            rowFor={rowFor}
+          />
+          {at === 0 && lowest && <PerkCosts table={table} programme={programme} rowFor={rowFor} />}
+        </Fragment>
       ))}
       <Text variant="caption" tone="soft">
         {

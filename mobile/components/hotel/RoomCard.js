@@ -1,10 +1,10 @@
 import { compareOffers } from '@roomwren/rules/offers';
 import { Fragment, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TOUCH } from '../../constants/theme';
 import { formatTotal } from '../../utils/money';
 import { plural } from '../../utils/words';
-import { Button, Card, Column, Divider, Row, Tag, Text } from '../ui';
+import { Button, Card, Divider, Row, Tag, Text } from '../ui';
 
 /** "7 offers · €486 to €561". Prices that cannot be converted are no part of the range. */
 function summaryOf(rates) {
@@ -16,7 +16,13 @@ function summaryOf(rates) {
 }
 
 /** One room category with its first rates, and the rest a tap away. */
-export default function RoomCard({ room: { label, rates }, hasLowest, leastShown, rowFor }) {
+export default function RoomCard({
+  room: { label, rates },
+  hasLowest,
+  isAsking,
+  leastShown,
+  rowFor,
+}) {
   // A count, so that rates which arrive later wait for another tap and push nothing down.
   const [asked, setAsked] = useState(0);
   const shown = rates.slice(0, Math.max(leastShown, asked));
@@ -25,16 +31,14 @@ export default function RoomCard({ room: { label, rates }, hasLowest, leastShown
 
   return (
     <Card flush testID="room" style={styles.card}>
-      <Row style={styles.head}>
-        <Column fill>
-          <Text variant="heading" level={3}>
-            {label}
-          </Text>
-          <Text variant="caption" tone="soft">
-            {summaryOf(rates)}
-          </Text>
-        </Column>
-        {hasLowest && <Tag label="Lowest here" tone="good" />}
+      <Text variant="heading" level={3}>
+        {label}
+      </Text>
+      <Row spread top style={styles.summary}>
+        <Text variant="caption" tone="soft">
+          {summaryOf(rates)}
+        </Text>
+        {hasLowest && <Tag label="Lowest here" tone="good" style={styles.tag} />}
       </Row>
       {shown.map((rate) => (
         <Fragment key={rate.key}>
@@ -42,22 +46,29 @@ export default function RoomCard({ room: { label, rates }, hasLowest, leastShown
           {rowFor(rate)}
         </Fragment>
       ))}
-      {rates.length > leastShown && (
-        <>
-          <Divider />
+      <Divider />
+      {/* Always there, so that a late offer moves nothing below it. */}
+      <View style={styles.foot}>
+        {rates.length > leastShown ? (
           <Button
             variant="link"
             title={more}
             aria-label={`${more} for ${label}`}
             onPress={() => setAsked(hidden > 0 ? rates.length : 0)}
           />
-        </>
-      )}
+        ) : (
+          <Text variant="caption" tone="soft" centred>
+            {isAsking ? 'Looking for more offers' : 'No other offers for this room'}
+          </Text>
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACE.card },
-  head: { paddingVertical: SPACE.md },
+  card: { paddingTop: SPACE.md, paddingHorizontal: SPACE.card },
+  summary: { marginTop: 2, marginBottom: SPACE.md },
+  tag: { flexShrink: 0, marginVertical: -3 },
+  foot: { minHeight: TOUCH, justifyContent: 'center' },
 });

@@ -1,17 +1,14 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { formatDates } from '../../utils/dates';
+import { FILTER_LABELS } from '../../utils/results';
 import { formatParty } from '../../utils/words';
 import { Button, Chip, Section } from '../ui';
 import NoRates from './NoRates';
 import PriceStatus from './PriceStatus';
 import RateTable from './RateTable';
 
-const TERM_LABELS = {
-  refundable: 'Free cancellation',
-  breakfast: 'Breakfast',
-  inApp: 'Bookable in app',
-};
+const TERMS = ['refundable', 'breakfast', 'inApp'];
 
 const TermChips = ({ terms, onChange }) => (
   <ScrollView
@@ -20,10 +17,10 @@ const TermChips = ({ terms, onChange }) => (
     style={styles.strip}
     contentContainerStyle={styles.chips}
   >
-    {Object.entries(TERM_LABELS).map(([term, label]) => (
+    {TERMS.map((term) => (
       <Chip
         key={term}
-        label={label}
+        label={FILTER_LABELS[term]}
         selected={Boolean(terms[term])}
         onPress={() => onChange({ ...terms, [term]: !terms[term] })}
       />
