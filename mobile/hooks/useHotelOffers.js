@@ -70,6 +70,7 @@ export default function useHotelOffers({ hotelId, stay, listOffers, refresh }) {
   });
   const { round, sources, statuses, offersBySource } = data ?? NOTHING_YET;
   const offers = useMemo(() => merged(listOffers, offersBySource), [listOffers, offersBySource]);
+  const failure = isFetching ? null : error;
   // Refreshing cannot be what a failing source's old prices need.
   const hasLapsed = (offer) => statuses[offer.source.id] === 'ok' && isExpired(offer, now);
 
@@ -79,11 +80,11 @@ export default function useHotelOffers({ hotelId, stay, listOffers, refresh }) {
     /** Changes each time that the sources are asked. */
     round: hashKey([queryKey, round]),
     progress: progressOf(sources.map(({ id }) => ({ status: statuses[id] }))),
-    error: isFetching ? null : error,
+    error: failure,
     isOffline: !online,
     isAsking: online && isFetching,
     isWaitingFor: (source) => isFetching && !statuses[source.id],
-    needsDates: !stay || error?.code in STAY_MESSAGES,
+    needsDates: !stay || failure?.code in STAY_MESSAGES,
     needsRefresh: online && !isFetching && offers.some(hasLapsed),
     askAgain: () => refetch(),
   };

@@ -9,6 +9,7 @@ import useHotelScroll from '../../hooks/useHotelScroll';
 import useRateTable from '../../hooks/useRateTable';
 import useShare from '../../hooks/useShare';
 import { formatDates } from '../../utils/dates';
+import { whyNoRates } from '../../utils/noRates';
 import StaySheet from '../search/StaySheet';
 import { Column, Notice, Screen } from '../ui';
 import Gallery, { GALLERY_HEIGHT } from './Gallery';
@@ -34,6 +35,7 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
   const fit = useHotelFit(hotel, lowestOffer(search.offers, cardTerms), stay);
   const [isEditingStay, setEditingStay] = useState(false);
   const editStay = () => setEditingStay(true);
+  const noRates = whyNoRates({ search, table, onEditStay: editStay });
   const hasTips = hotel.tips.length > 0 || (hotel.hasTips && details.isFetching);
 
   const share = () =>
@@ -53,7 +55,7 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
         <HotelBar
           solid={scroll.isPastPhotos}
           title={hotel.name}
-          subtitle={stay ? `${formatDates(stay)} · totals include taxes and fees` : 'No dates yet'}
+          subtitle={stay ? `${formatDates(stay)} · taxes and fees included` : 'No dates yet'}
           onShare={share}
           onLayout={scroll.measure('bar')}
         />
@@ -63,8 +65,8 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
           <HotelFooter
             search={search}
             table={table}
+            noRates={noRates}
             onSeeRooms={scroll.goToRooms}
-            onEditStay={editStay}
           />
         )
       }
@@ -91,6 +93,7 @@ export default function HotelPage({ hotel, details, stay, search, cardTerms }) {
           stay={stay}
           search={search}
           table={table}
+          noRates={noRates}
           programme={fit.programme}
           onEditStay={editStay}
         />

@@ -8,6 +8,8 @@ import Stars from '../common/Stars';
 import MatchPanel from '../match/MatchPanel';
 import { Column, Icon, List, ListRow, Row, Section, Skeleton, Text } from '../ui';
 
+const LONG_NAME = 22;
+
 function Amenities({ amenities }) {
   const looks = Object.entries(AMENITY_LOOKS).filter(([amenity]) => amenities.includes(amenity));
   if (looks.length === 0) return null;
@@ -35,7 +37,7 @@ export default function HotelSummary({ hotel, fit, isPricing, onSeeTips }) {
     <Column gap="lg">
       <Column gap="xs">
         <Row spread>
-          <Text variant="display" level={1}>
+          <Text variant={hotel.name.length > LONG_NAME ? 'title' : 'display'} level={1}>
             {hotel.name}
           </Text>
           <ReviewScore score={hotel.reviewScore} />

@@ -1,43 +1,53 @@
 import { costOfPerk, ratesIn } from '@roomwren/rules/rateTable';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/theme';
+import { COLORS, SPACE } from '../../constants/theme';
 import { formatPrice } from '../../utils/money';
-import { Card, Icon, ListRow, Row, Text } from '../ui';
+import { Card, Column, Icon, IconTile, Row, Text, Touchable } from '../ui';
 
-const PERKS = {
-  refundable: { label: 'Free cancellation', icon: 'shield-checkmark-outline', tone: 'good' },
-  direct: { label: 'Booking direct', icon: 'business-outline', tone: 'link' },
+const LOOKS = {
+  refundable: { icon: 'shield-checkmark-outline', tone: 'good' },
+  direct: { icon: 'business-outline', tone: 'link' },
   points: { icon: 'ribbon-outline', tone: 'caution' },
 };
 
-function Extra({ cost: { extra, approximate, rate }, isOpen }) {
-  const amount = `${approximate ? '≈ ' : ''}+${formatPrice(extra, rate.offer.shown.currency)}`;
-  return (
-    <Row gap="xs" style={styles.extra}>
-      <Text variant="smallStrong" tone={extra ? 'text' : 'good'}>
-        {extra ? amount : 'No extra'}
-      </Text>
-      <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={15} tone="soft" />
-    </Row>
-  );
+function extraWords({ extra, approximate, rate }) {
+  if (extra === 0) return 'No extra';
+  return `${approximate ? '≈' : ''}${formatPrice(extra, rate.offer.shown.currency)} more`;
 }
 
-function Perk({ perk, table, rowFor, ...words }) {
+function Perk({ perk, label, table, rowFor }) {
   // The rate that was opened stays, even if a cheaper one then arrives.
   const [openedKey, setOpenedKey] = useState(null);
   const opened = ratesIn(table.shown).find(({ key }) => key === openedKey);
   const cost = costOfPerk(table.sorted, perk);
-  const offered = cost && {
-    hint: `${cost.rate.offer.source.name} · ${cost.sameRoom ? 'same' : 'other'} room`,
-    trailing: <Extra cost={cost} isOpen={opened} />,
-    'aria-expanded': Boolean(opened),
-    onPress: () => setOpenedKey(opened ? null : cost.rate.key),
-  };
+  const room = cost?.sameRoom ? 'same room' : 'another room';
 
   return (
     <View testID={`perk-${perk}`}>
-      <ListRow {...PERKS[perk]} {...words} hint="No such offer" {...offered} style={styles.row} />
+      <Touchable
+        aria-expanded={Boolean(opened)}
+        disabled={!cost && !opened}
+        onPress={() => setOpenedKey(opened ? null : cost.rate.key)}
+      >
+        <Row gap="md" style={styles.row}>
+          <IconTile {...LOOKS[perk]} />
+          <View style={styles.words}>
+            <Column style={styles.name}>
+              <Text variant="smallStrong">{label}</Text>
+              <Text variant="caption" tone="soft" numberOfLines={1}>
+                {cost ? `${cost.rate.offer.source.name} · ${room}` : 'Not on offer'}
+              </Text>
+            </Column>
+            {cost && (
+              <Text variant="smallStrong" tone={cost.extra ? 'text' : 'good'}>
+                {extraWords(cost)}
+              </Text>
+            )}
+          </View>
+          {cost && <Icon name={opened ? 'chevron-up' : 'chevron-down'} size={15} tone="soft" />}
+        </Row>
+      </Touchable>
       {opened && (
         <View style={styles.rate}>
           <Text variant="heading">{opened.roomLabel}</Text>
@@ -54,21 +64,21 @@ function Perk({ perk, table, rowFor, ...words }) {
  */
 export default function PerkCosts({ programme, ...shared }) {
   return (
-    <Card flush style={styles.card}>
-      <Text variant="smallStrong" tone="soft" level={3} style={styles.title}>
-        Cost over the lowest offer
+    <Card style={styles.card}>
+      <Text variant="smallStrong" tone="soft" level={3}>
+        Compared with the lowest offer
       </Text>
-      <Perk perk="refundable" {...shared} />
-      <Perk perk="direct" {...shared} />
+      <Perk perk="refundable" label="Free cancellation" {...shared} />
+      <Perk perk="direct" label="Booking direct" {...shared} />
       {programme && <Perk perk="points" label={`${programme.name} points`} {...shared} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.md, paddingBottom: SPACE.sm, backgroundColor: 'transparent' },
-  title: { marginBottom: SPACE.xs, paddingHorizontal: SPACE.card },
-  row: { minHeight: 50, paddingVertical: SPACE.xs },
-  extra: { maxWidth: '42%' },
-  rate: { paddingTop: SPACE.sm, paddingHorizontal: SPACE.card },
+  card: { paddingBottom: SPACE.sm, backgroundColor: COLORS.screen },
+  row: { paddingVertical: 6 },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  rate: { paddingTop: SPACE.sm },
 });

@@ -22,7 +22,7 @@ export default function PriceBreakdown({ offer, stay }) {
     { label: 'Fees', amount: fees },
     { label: 'Due at the hotel', amount: dueAtHotel },
   ].filter(({ amount }) => amount > 0);
-  const inAdvance = dueAtHotel > 0 && `${formatMoney(total - dueAtHotel, currency)} when you book`;
+  const inAdvance = dueAtHotel > 0 && `${formatMoney(total - dueAtHotel, currency)} up front`;
   const charged = currencyWords(offer);
 
   return (

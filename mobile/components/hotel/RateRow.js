@@ -73,7 +73,10 @@ export default function RateRow({
               <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={13} tone="soft" />
               <Text variant="heading">{total}</Text>
             </Row>
-            <Text variant="caption" tone="soft">{`${nightly} a night`}</Text>
+            <Text
+              variant="caption"
+              tone="soft"
+            >{`${nightly} ${stay.rooms > 1 ? 'a room-night' : 'a night'}`}</Text>
             {warning && (
               <Text variant="captionStrong" tone="caution">
                 {warning}
@@ -104,7 +107,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACE.xs,
+    gap: SPACE.xs,
     paddingVertical: SPACE.md,
   },
   terms: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },

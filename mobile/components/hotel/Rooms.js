@@ -1,10 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/theme';
+import { RADIUS, SPACE } from '../../constants/theme';
 import { formatDates } from '../../utils/dates';
 import { FILTER_LABELS } from '../../utils/results';
 import { formatParty } from '../../utils/words';
-import { Button, Chip, Section } from '../ui';
-import NoRates from './NoRates';
+import { Button, Chip, Column, EmptyState, Section, Skeleton } from '../ui';
 import PriceStatus from './PriceStatus';
 import RateTable from './RateTable';
 
@@ -28,6 +27,30 @@ const TermChips = ({ terms, onChange }) => (
   </ScrollView>
 );
 
+function Rates({ noRates, ...props }) {
+  if (noRates) {
+    const { action, ...reason } = noRates;
+    return (
+      <EmptyState {...reason}>{action && <Button variant="routine" {...action} />}</EmptyState>
+    );
+  }
+  if (props.table.shown.length === 0) {
+    return (
+      <Column gap="md" accessible role="progressbar" aria-label="Finding rooms">
+        <Skeleton width="60%" height={20} />
+        <Skeleton height={280} radius={RADIUS.lg} />
+        <Skeleton height={180} radius={RADIUS.lg} />
+      </Column>
+    );
+  }
+  return (
+    <>
+      <PriceStatus search={props.search} />
+      <RateTable {...props} />
+    </>
+  );
+}
+
 /** The hotel page's rooms: the stay, the terms, and the rate table or the reason that it is empty. */
 export default function Rooms({ onEditStay, ...props }) {
   const { stay, search, table } = props;
@@ -49,14 +72,7 @@ export default function Rooms({ onEditStay, ...props }) {
       }
     >
       {search.offers.length > 0 && <TermChips terms={table.terms} onChange={table.changeTerms} />}
-      {table.shown.length > 0 && !search.needsDates ? (
-        <>
-          <PriceStatus search={search} />
-          <RateTable {...props} />
-        </>
-      ) : (
-        <NoRates search={search} onAnyTerms={() => table.changeTerms({})} onEditStay={onEditStay} />
-      )}
+      <Rates {...props} />
     </Section>
   );
 }

@@ -1,17 +1,20 @@
-import { RADIUS } from '../../constants/theme';
-import { plural } from '../../utils/words';
-import { Button, Column, EmptyState, Skeleton } from '../ui';
+import { plural } from './words';
 
-function reasonFor({ search, onAnyTerms, onEditStay }) {
+/**
+ * Why a hotel's rate table is empty, and the way on. Null while it has rates, or may yet get some.
+ * @returns {{ icon: string, tone?: string, title: string, message: string, action?: object } | null}
+ */
+export function whyNoRates({ search, table, onEditStay }) {
   const retry = { title: 'Retry', onPress: search.askAgain };
   if (search.needsDates) {
     return {
       icon: 'calendar-outline',
-      title: 'When would you stay?',
+      title: search.error ? "These dates won't work" : 'When would you stay?',
       message: search.error?.message ?? 'Pick your dates to compare every room and seller.',
-      action: { title: 'Pick dates', onPress: onEditStay },
+      action: { title: 'Choose dates', onPress: onEditStay },
     };
   }
+  if (table.shown.length > 0 || search.isAsking) return null;
   if (search.isOffline) {
     return {
       icon: 'cloud-offline-outline',
@@ -29,7 +32,7 @@ function reasonFor({ search, onAnyTerms, onEditStay }) {
       icon: 'options-outline',
       title: 'No offers on these terms',
       message: `This hotel has ${plural(search.offers.length, 'offer')} on other terms.`,
-      action: { title: 'Show all offers', onPress: onAnyTerms },
+      action: { title: 'Show all offers', onPress: () => table.changeTerms({}) },
     };
   }
   if (search.progress.unavailable > 0) {
@@ -47,19 +50,4 @@ function reasonFor({ search, onAnyTerms, onEditStay }) {
     message: 'None of our sources has a room here for this stay.',
     action: { title: 'Try other dates', onPress: onEditStay },
   };
-}
-
-/** Stands in for an empty rate table: its outline while sources are asked, then why it is empty. */
-export default function NoRates(props) {
-  if (props.search.isAsking) {
-    return (
-      <Column gap="md" accessible role="progressbar" aria-label="Finding rooms">
-        <Skeleton width="60%" height={20} />
-        <Skeleton height={250} radius={RADIUS.lg} />
-        <Skeleton height={180} radius={RADIUS.lg} />
-      </Column>
-    );
-  }
-  const { action, ...reason } = reasonFor(props);
-  return <EmptyState {...reason}>{action && <Button variant="routine" {...action} />}</EmptyState>;
 }
