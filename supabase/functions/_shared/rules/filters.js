@@ -96,13 +96,14 @@ const SHARE_ON_SCALE = 0.95;
 
 /**
  * Totals counted into bars whose edges are round amounts. The last bar also holds all dearer ones.
- * @param {number[]} totals At least one.
+ * @param {number[]} totals
  * @param {number} unit The minor units in a whole one: no bar is narrower.
  * @returns {{ edges: number[], counts: number[] }} One more edge than there are bars.
  */
 export function priceHistogram(totals, unit) {
   const sorted = Float64Array.from(totals).sort();
-  const [least, most] = [sorted[0], sorted[Math.ceil((sorted.length - 1) * SHARE_ON_SCALE)]];
+  const least = sorted[0] ?? 0;
+  const most = sorted[Math.ceil((sorted.length - 1) * SHARE_ON_SCALE)] ?? 0;
   const narrowest = Math.max(unit, (most - least) / MOST_BARS);
   const magnitude = 10 ** Math.floor(Math.log10(narrowest));
   const step = magnitude * ROUND_STEPS.find((round) => round * magnitude >= narrowest);
