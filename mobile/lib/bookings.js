@@ -6,6 +6,9 @@ const BOOKING_TIMEOUT_MS = 45_000;
 
 const post = (name, body) => callFunction(name, { body, timeout: BOOKING_TIMEOUT_MS });
 
+/** Whether the server said no for good, rather than "not now" or nothing at all. */
+export const isRefusal = ({ status }) => [400, 404, 409, 410].includes(status);
+
 /** @returns {Promise<{ quoteId: string, offer: import('@roomwren/rules/booking').Deal }>} */
 export const recheckRate = (rateId) => callFunction('recheck', { body: { rateId } });
 

@@ -1,7 +1,7 @@
 import { changesToAccept } from '@roomwren/rules/booking';
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
-import { recheckRate, sendBooking } from '../lib/bookings';
+import { isRefusal, recheckRate, sendBooking } from '../lib/bookings';
 import { paymentReturnUrl } from '../lib/paymentReturn';
 import { overlap } from '../utils/trips';
 import { createSavedStore } from './savedStore';
@@ -17,7 +17,7 @@ const NO_CHECKOUT = { guest: null, draft: null, attempt: null, ...EDITING };
  * offer is the one that the traveller last saw; and the `attempt`, a request to `book` whose
  * outcome is not yet known. The rest say what the screen shows:
  * - `phase`: `editing`, `starting` (Pay was pressed), `card` (its sheet is open), `confirming`,
- *   `waiting` (no outcome yet) or `unpaid` (an attempt from before still needs its card);
+ *   `waiting` (no outcome yet) or `unpaid` (the attempt needs a card, and no sheet is open);
  * - `problem`: why the last try ended, as `{ code, message? }`;
  * - `change`: a quote that needs a yes, as `{ quote, details? }`.
  */
@@ -64,15 +64,20 @@ export function beginCheckout(trip) {
 export const keepForm = ({ guest, ...rest }) =>
   setState(({ draft }) => ({ guest, draft: draft && { ...draft, ...rest } }));
 
-function follow({ booking, sheetUrl }) {
+function pendingPhase({ booking, sheetUrl }) {
+  if (sheetUrl) return isAt('starting', 'card') ? 'card' : 'unpaid';
+  return booking.step === 'create_intent' ? 'unpaid' : 'waiting';
+}
+
+function follow(payment) {
+  const { booking } = payment;
   const { attempt } = getState();
   rememberBooking(booking);
   if (booking.status === 'pending') {
-    const withSheet = isAt('starting', 'card') ? 'card' : 'unpaid';
-    setState({ phase: sheetUrl ? withSheet : 'waiting', payment: { booking, sheetUrl } });
+    setState({ phase: pendingPhase(payment), payment });
   } else if (booking.status === 'failed') {
     reset({ problem: { code: booking.failure } });
-    if (booking.failure === 'price_changed') recheck(attempt, { askAboutAnyChange: true });
+    if (booking.failure === 'price_changed') recheck(attempt, { afterRefusal: true });
   } else {
     reset({ draft: null, bookedId: booking.id });
   }
@@ -80,9 +85,9 @@ function follow({ booking, sheetUrl }) {
 
 function send(request) {
   return whileLatest(sendBooking(request), follow, (error) => {
-    // Only a refusal shows that nothing was booked, and a lapsed sign-in hides even that.
-    const wasRefused = error.status >= 400 && error.status < 500 && error.status !== 401;
-    if (wasRefused && (error.status !== 429 || isAt('starting'))) reset({ problem: error });
+    // After any other failure a booking may exist, so the attempt is kept.
+    const neverBegan = isRefusal(error) || (error.code === 'rate_limited' && isAt('starting'));
+    if (neverBegan) reset({ problem: error });
     else setState({ phase: 'waiting' });
   });
 }
@@ -92,7 +97,6 @@ export async function acceptQuote({ quote, details }) {
   setState(({ draft }) => ({
     draft: { ...draft, offer: quote.offer },
     change: null,
-    problem: null,
   }));
   if (!details) return;
   const attempt = {
@@ -108,16 +112,19 @@ export async function acceptQuote({ quote, details }) {
 
 export const declineQuote = () => reset({ problem: { code: 'not_accepted' } });
 
-function recheck(details, { askAboutAnyChange } = {}) {
+/** Asks for the present price. Until Pay is pressed, only a change or a refusal is worth showing. */
+function recheck(details, { afterRefusal } = {}) {
   const { rateId, offer: seen } = getState().draft;
   const onQuote = (quote) => {
     const needsYes =
       changesToAccept(seen, quote.offer).length > 0 ||
-      (askAboutAnyChange && quote.offer.total !== seen.total);
-    if (needsYes) return reset({ change: { quote, details } });
-    return askAboutAnyChange ? undefined : acceptQuote({ quote, details });
+      (afterRefusal && quote.offer.total !== seen.total);
+    if (needsYes) reset({ change: { quote, details } });
+    else if (!afterRefusal) acceptQuote({ quote, details });
   };
-  return whileLatest(recheckRate(rateId), onQuote, (problem) => reset({ problem }));
+  whileLatest(recheckRate(rateId), onQuote, (problem) => {
+    if (isAt('starting') || isRefusal(problem)) reset({ problem });
+  });
 }
 
 /** Checks the price once more, then opens the card sheet. A second press does nothing. */

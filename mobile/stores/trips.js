@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import {
   claimHandoffs,
   fetchTrips,
+  isRefusal,
   sendBooking,
   sendCancellation,
   sendHandoff,
@@ -67,10 +68,7 @@ export async function cancelBooking(id) {
 
 async function sendVisit(visit) {
   // A visit whose rate the server has forgotten stays on the device alone.
-  const sent = await sendHandoff(visit).then(
-    () => true,
-    (error) => error.code === 'rate_gone',
-  );
+  const sent = await sendHandoff(visit).then(() => true, isRefusal);
   if (!sent) return;
   change(({ visits }) => ({
     visits: visits.map((other) => (other.id === visit.id ? { ...other, sent } : other)),

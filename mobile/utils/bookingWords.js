@@ -25,9 +25,10 @@ const SETBACKS = {
   not_bookable: { title: 'This offer has been withdrawn', next: 'offers' },
   check_in_past: { title: 'Too late for this date', next: 'offers' },
   booking_in_progress: { title: 'Already under way', next: 'trips' },
+  sign_in_required: { title: 'Your sign-in has ended', next: 'signIn' },
 };
 
-/** @returns {{ title: string, message: string, tone: string, next?: 'offers' | 'trips' }} */
+/** @returns {{ title: string, message: string, tone: string, next?: 'offers' | 'trips' | 'signIn' }} */
 export const setbackOf = ({ code, message }) => ({
   title: "That didn't work",
   message,

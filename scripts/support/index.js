@@ -4,7 +4,7 @@ import { InvalidArgumentError, program } from 'commander';
 import { runCommand } from '../lib/command.js';
 import { writeCsv } from '../lib/csv.js';
 import { withDatabase } from '../lib/database.js';
-import { readFeedback, readStuckBookings, resolveBooking } from './queues.js';
+import { readFeedback, readStuckBookings, resolveBooking, retryCancellation } from './queues.js';
 import { asText } from './terminal.js';
 
 function day(text) {
@@ -59,6 +59,16 @@ program
   .action(async (id) => {
     await withDatabase((client) => resolveBooking(client, id));
     console.log(`Booking ${id} is no longer flagged.`);
+  });
+
+program
+  .command('retry-cancellation <booking>')
+  .description('ask again for a cancellation that the seller refused, even past its deadline')
+  .action(async (id) => {
+    await withDatabase((client) => retryCancellation(client, id));
+    console.log(
+      `The next run of settle will cancel and refund booking ${id}, if the seller agrees.`,
+    );
   });
 
 await runCommand(() => program.parseAsync());

@@ -59,3 +59,13 @@ export async function resolveBooking(client, id) {
   );
   if (rowCount === 0) throw new CommandError(`No flagged booking has the id ${id}.`);
 }
+
+/** Has `settle` ask the seller once more for a cancellation that it refused, and then refund. */
+export async function retryCancellation(client, id) {
+  const { rowCount } = await client.query(
+    `update public.bookings set step = 'cancel_reservation', step_since = now(), due_at = now()
+     where id::text = $1 and step = 'booked' and cancel_requested_at is not null`,
+    [id.toLowerCase()],
+  );
+  if (rowCount === 0) throw new CommandError(`No refused cancellation has the id ${id}.`);
+}

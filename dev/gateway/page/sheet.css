@@ -6,11 +6,9 @@ body {
   background: #fff;
   color: #1b1d2e;
   font:
-    16px/1.35 system-ui,
-    -apple-system,
+    16px/1.35 -apple-system,
     'Segoe UI',
     Roboto,
-    Helvetica,
     Arial,
     sans-serif;
 }

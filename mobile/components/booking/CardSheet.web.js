@@ -29,7 +29,6 @@ export default function CardSheet({ url, onClose }) {
         ref={frame}
         src={url}
         title="Secure card form"
-        sandbox="allow-forms allow-same-origin allow-scripts"
         referrerPolicy="no-referrer"
         style={{
           height: Math.min(FULL_HEIGHT, height - SURROUND),

@@ -69,6 +69,11 @@ export default function ChangeDialog({ draft, change, now }) {
             </Column>
           );
         })}
+        {quoted.dueAtHotel > 0 && (
+          <Text variant="caption" tone="soft">
+            {`${formatMoney(quoted.dueAtHotel, quoted.currency)} of the total is due at the hotel.`}
+          </Text>
+        )}
       </Card>
     </Dialog>
   );

@@ -1,7 +1,8 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import useOnline from '../../hooks/useOnline';
-import { useCheckoutStore } from '../../stores/checkout';
+import { forgetAccount } from '../../stores/account';
+import { beginCheckout, useCheckoutStore } from '../../stores/checkout';
 import { payWords, setbackOf } from '../../utils/bookingWords';
 import { offersRoute } from '../../utils/trips';
 import { Button, Icon, Notice, Row, Text } from '../ui';
@@ -12,7 +13,13 @@ export default function PayFooter({ draft, now, onPay }) {
   const online = useOnline();
   const { phase, problem } = useCheckoutStore();
   const setback = problem && setbackOf(problem);
+  // With an offer in hand and nobody signed in, the route leads to Sign-in and back.
+  const signInAgain = () => {
+    forgetAccount();
+    beginCheckout({ ...draft, memberNumber: undefined });
+  };
   const actions = {
+    signIn: { title: 'Sign in again', onPress: signInAgain },
     offers: { title: 'See other offers', onPress: () => router.dismissTo(offersRoute(draft)) },
     trips: { title: 'View in Trips', onPress: () => router.dismissTo('/trips') },
     pay: { title: payWords(draft.offer, now), onPress: onPay, disabled: !online },

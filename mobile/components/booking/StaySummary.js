@@ -1,5 +1,6 @@
 import { nightsOf } from '@roomwren/rules/stay';
 import { formatDay } from '../../utils/dates';
+import { MEAL_WORDS } from '../../utils/offers';
 import { formatParty, plural } from '../../utils/words';
 import Figure from '../trips/Figure';
 import HotelLine from '../trips/HotelLine';
@@ -7,6 +8,7 @@ import { Card, Divider, Row, Tag } from '../ui';
 
 /** The hotel, the nights, and the room in the seller's own words. */
 export default function StaySummary({ trip: { hotel, stay, offer } }) {
+  const includes = [formatParty(stay), MEAL_WORDS[offer.meal], offer.earnsPoints && 'Earns points'];
   return (
     <Card gap="md">
       <HotelLine hotel={hotel} caption={hotel.address} />
@@ -17,7 +19,7 @@ export default function StaySummary({ trip: { hotel, stay, offer } }) {
         <Figure label="Check-out" value={formatDay(stay.checkOut)} />
       </Row>
       <Divider />
-      <Figure label={formatParty(stay)} value={offer.room} />
+      <Figure label={includes.filter(Boolean).join(' · ')} value={offer.room} />
     </Card>
   );
 }

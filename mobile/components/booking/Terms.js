@@ -1,25 +1,26 @@
 import { isCancellable } from '@roomwren/rules/booking';
 import { formatDeadline } from '../../utils/dates';
-import { MEAL_WORDS } from '../../utils/offers';
-import { List, ListRow } from '../ui';
+import { Notice } from '../ui';
 
-function cancellationRow({ hotel, offer }, now) {
+/** An offer's cancellation terms as they stand at the instant `now`. */
+export default function Terms({ trip: { hotel, offer }, now }) {
   if (!isCancellable(offer, now)) {
-    const hint = 'You get nothing back if your plans change.';
-    return { icon: 'lock-closed', tone: 'caution', label: 'Non-refundable', hint };
+    return (
+      <Notice
+        tone="caution"
+        icon="lock-closed"
+        title="Non-refundable"
+        message="You get nothing back if your plans change."
+      />
+    );
   }
   const deadline = formatDeadline(offer.cancelUntil, hotel.timeZone);
-  const hint = `Until ${deadline.hotel}${deadline.device ? ` (${deadline.device})` : ''}`;
-  return { icon: 'shield-checkmark', tone: 'good', label: 'Free cancellation', hint };
-}
-
-/** An offer's terms as they stand at the instant `now`. */
-export default function Terms({ trip, now }) {
   return (
-    <List>
-      <ListRow {...cancellationRow(trip, now)} />
-      <ListRow icon="cafe" label={MEAL_WORDS[trip.offer.meal]} />
-      {trip.offer.earnsPoints && <ListRow icon="ribbon" tone="warm" label="Earns points" />}
-    </List>
+    <Notice
+      tone="good"
+      icon="shield-checkmark"
+      title="Free cancellation"
+      message={`Until ${deadline.hotel}${deadline.device ? `\n(${deadline.device})` : ''}`}
+    />
   );
 }

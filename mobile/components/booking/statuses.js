@@ -40,15 +40,23 @@ function Waiting({ draft, payment, sync }) {
   );
 }
 
-function Unpaid({ draft }) {
+function Unpaid({ draft, payment, sync }) {
   const now = useNow();
+  const { action, ...words } = payment.sheetUrl
+    ? {
+        title: 'Finish your booking',
+        message: `Your stay at ${draft.hotel.name} needs only your card. You have not been charged.`,
+        action: { title: payWords(draft.offer, now), onPress: openCardSheet },
+      }
+    : {
+        tone: 'caution',
+        title: "We can't take cards just now",
+        message: 'The card service is not answering. You have not been charged.',
+        action: { title: 'Retry', busy: sync.refreshing, onPress: sync.refresh },
+      };
   return (
-    <EmptyState
-      icon="card-outline"
-      title="Finish your booking"
-      message={`All that ${draft.hotel.name} still needs is your card. You have not been charged.`}
-    >
-      <Button title={payWords(draft.offer, now)} onPress={openCardSheet} />
+    <EmptyState icon="card-outline" {...words}>
+      <Button {...action} />
       <Button variant="link" title="Back to the details" onPress={closeCardSheet} />
     </EmptyState>
   );

@@ -1,7 +1,7 @@
 import { stayParams } from '@roomwren/rules/searchLink';
 import { TEST_CARDS } from '../../../dev/gateway/cards.js';
 import { newAccount } from '../../support/accounts.js';
-import { GUEST, recordsOf } from '../../support/booking.js';
+import { GUEST, recordsOf } from '../../support/sales.js';
 import { sql } from '../../support/stack.js';
 import { signIn } from './account.js';
 import { startWithProfile } from './test.js';
@@ -9,6 +9,7 @@ import { startWithProfile } from './test.js';
 export const button = (page, name) => page.getByRole('button', { name });
 export const heading = (page, name) => page.getByRole('heading', { name });
 export const field = (page, name) => page.getByRole('textbox', { name });
+export const confirmation = (page) => heading(page, "You're going to Paris");
 export const cardSheet = (page) => page.frameLocator('iframe[title="Secure card form"]');
 
 /** Opens the hotel page of a sale from `offerOnly`. */
@@ -21,7 +22,8 @@ export async function openSale(page, { hotel, stay }, answers) {
 export async function reachPayment(page) {
   const account = await newAccount();
   await button(page, /^Book /).click();
-  await signIn(page, account);
+  // The screen checks the price as it opens, and a test changes it only after that.
+  await Promise.all([page.waitForResponse('**/functions/v1/recheck'), signIn(page, account)]);
   await field(page, 'First name').fill(GUEST.firstName);
   await field(page, 'Last name').fill(GUEST.lastName);
   await field(page, 'Phone').fill(GUEST.phone);

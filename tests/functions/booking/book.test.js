@@ -2,17 +2,14 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { newAccount } from '../../support/accounts.js';
 import {
-  BOOKED_ONCE,
   bookingCalls,
   bookRequest,
-  GUEST,
-  recordsOf,
   removeAccounts,
   searchedOffer,
   settleAfter,
-  voidedFor,
 } from '../../support/booking.js';
 import { ledgerOf, presentCard } from '../../support/gateway.js';
+import { BOOKED_ONCE, GUEST, recordsOf, voidedFor } from '../../support/sales.js';
 import { reservations } from '../../support/sellers.js';
 import { sql } from '../../support/stack.js';
 

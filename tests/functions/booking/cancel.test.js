@@ -1,15 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { newAccount } from '../../support/accounts.js';
-import {
-  BOOKED_ONCE,
-  bookingCalls,
-  recordsOf,
-  REFUNDED_ONCE,
-  removeAccounts,
-  searchedOffer,
-  settleAfter,
-} from '../../support/booking.js';
+import { bookingCalls, removeAccounts, searchedOffer, settleAfter } from '../../support/booking.js';
+import { BOOKED_ONCE, recordsOf, REFUNDED_ONCE } from '../../support/sales.js';
 
 const account = await newAccount();
 const me = bookingCalls(account.client);

@@ -7,7 +7,8 @@ import {
   settleBookings,
   startBooking,
 } from '../../../supabase/functions/_shared/booking/bookings.js';
-import { bookRequest, passMinutes, sampleHotel, SELLER } from '../../support/booking.js';
+import { bookRequest, passMinutes } from '../../support/booking.js';
+import { sampleHotel, SELLER } from '../../support/sales.js';
 import { sql } from '../../support/stack.js';
 import { stayIn } from '../../support/stays.js';
 import { createWorld, FAULTS } from './chaos.js';

@@ -3,13 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { newAccount } from '../../support/accounts.js';
-import {
-  bookingCalls,
-  bookRequest,
-  GUEST,
-  removeAccounts,
-  searchedOffer,
-} from '../../support/booking.js';
+import { bookingCalls, bookRequest, removeAccounts, searchedOffer } from '../../support/booking.js';
+import { GUEST } from '../../support/sales.js';
 import { call, sql } from '../../support/stack.js';
 
 const account = await newAccount();

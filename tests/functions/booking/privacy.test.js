@@ -2,15 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { newAccount } from '../../support/accounts.js';
-import {
-  BOOKED_ONCE,
-  bookingCalls,
-  bookRequest,
-  recordsOf,
-  removeAccounts,
-  searchedOffer,
-} from '../../support/booking.js';
+import { bookingCalls, bookRequest, removeAccounts, searchedOffer } from '../../support/booking.js';
 import { ledgerOf } from '../../support/gateway.js';
+import { BOOKED_ONCE, recordsOf } from '../../support/sales.js';
 import { call, newClient, sql } from '../../support/stack.js';
 
 const NOT_ALLOWED = '42501';
