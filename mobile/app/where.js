@@ -17,7 +17,6 @@ export default function WhereScreen() {
   const goBack = useGoBack();
   const input = useRef(null);
   const [text, setText] = useState('');
-  const suggestions = useSuggestions(text.trim(), (best) => chooseOrNarrow(destinationOf(best)));
 
   function choose(destination) {
     setDestination(destination);
@@ -33,6 +32,8 @@ export default function WhereScreen() {
     if (destination.kind === 'city' && destination.pickerCityId) pickAreas(destination);
     else choose(destination);
   }
+
+  const suggestions = useSuggestions(text.trim(), (best) => chooseOrNarrow(destinationOf(best)));
 
   function clear() {
     setText('');

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { between, cameraOn, moved, zoomed } from '../utils/map/camera';
 
 const FLIGHT_MS = 320;
@@ -24,19 +25,22 @@ export default function useCamera(home, size) {
     step();
   }
 
+  const zoomBy = useLatestCallback((factor) => flyTo(zoomed(camera, factor)));
+  const goHome = useLatestCallback(() => flyTo(cameraOn(home, home, size)));
+
   return {
     view: { ...camera, ...size },
     move(step) {
       cancelAnimationFrame(flight.current);
       setCamera((latest) => moved({ ...latest, ...size }, step));
     },
-    zoomBy: (factor) => flyTo(zoomed(camera, factor)),
+    zoomBy,
     panUp: (px) => flyTo({ ...camera, y: camera.y + px / camera.scale }),
     /** Goes to `frame`, and closer than now even where that frame would fill the window. */
     closeIn(frame) {
       const target = cameraOn(home, frame, size);
       flyTo(zoomed(target, Math.max(1, (LEAST_CLOSE_IN * camera.scale) / target.scale)));
     },
-    goHome: () => flyTo(cameraOn(home, home, size)),
+    goHome,
   };
 }

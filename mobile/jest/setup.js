@@ -5,6 +5,9 @@
 import '@date-fns/tz';
 import 'react-native-gesture-handler/jestSetup';
 
+// Node 20 has no WebSocket, and the SDK wants one even though Realtime is never used.
+globalThis.WebSocket ??= class UnusedSocket {};
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock(
   'react-native-safe-area-context',

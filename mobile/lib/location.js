@@ -1,7 +1,19 @@
 import * as Location from 'expo-location';
 
+// Indoors a fix may never come, and expo-location would wait for it for ever.
+const FIX_WITHIN_MS = 15_000;
+
 // A thousandth of a degree is about 100 m: enough to find hotels, too coarse to name a door.
 const coarse = (degrees) => Number(degrees.toFixed(3));
+
+const fix = () =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('No position in time')), FIX_WITHIN_MS);
+    // Browsers take `maximumAge`; without it they are allowed a position of any age.
+    Location.getCurrentPositionAsync({ maximumAge: 60_000 })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
 
 /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
 export const locationPermission = async () =>
@@ -14,6 +26,6 @@ export const locationPermission = async () =>
 export async function roughPosition() {
   const { status } = await Location.requestForegroundPermissionsAsync();
   if (status !== 'granted') return null;
-  const { coords } = await Location.getCurrentPositionAsync();
+  const { coords } = await fix();
   return { lat: coarse(coords.latitude), lon: coarse(coords.longitude) };
 }

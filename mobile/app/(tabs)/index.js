@@ -1,6 +1,6 @@
 import { stayProblem } from '@roomwren/rules/stay';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Hero from '../../components/search/Hero';
 import RecentSearches from '../../components/search/RecentSearches';
@@ -21,6 +21,11 @@ export default function SearchScreen() {
   const form = useSearchForm();
   const [openSheet, setOpenSheet] = useState(null);
   const renewHeadStarts = useHeadStart(form, !online || openSheet !== null);
+
+  // Modules run on first use. Running Results' now takes that work out of the tap.
+  useEffect(() => {
+    if (form.destination) require('../results');
+  }, [form.destination]);
 
   const edit = (part) => (part === 'where' ? router.navigate('/where') : setOpenSheet(part));
 

@@ -1,21 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, TOUCH } from '../../constants/theme';
 import useCamera from '../../hooks/useCamera';
 import { fromScreen, toScreen } from '../../utils/map/camera';
 import { placeLabels } from '../../utils/map/labels';
 import { indexPins, MARK_SIZE, placeTags } from '../../utils/map/layout';
 import { frameToPart } from '../../utils/map/pins';
 import { fromPlane, toPlane } from '../../utils/map/plane';
-import { Touchable } from '../ui';
 import Controls, { controlsBox } from './Controls';
 import Gestures from './Gestures';
 import Ground from './Ground';
 import Mark from './Mark';
 import Names from './Names';
 import Placed from './Placed';
-import PriceTag from './PriceTag';
 import ScaleBar, { scaleBox } from './ScaleBar';
+import Tags from './Tags';
 
 function Drawing({ size, frame, index, label, still, chosenId, onChoose, onPress, ...content }) {
   const { view, move, zoomBy, panUp, closeIn, goHome } = useCamera(frame, size);
@@ -25,7 +23,7 @@ function Drawing({ size, frame, index, label, still, chosenId, onChoose, onPress
   const furniture = still ? [scaleBox(view)] : [scaleBox(view), controlsBox(view)];
   const labels = placeLabels(content, at, [...marks, ...tags, ...furniture], view);
 
-  function pressTag(pins, y) {
+  function pressTag({ pins, y }) {
     const closer = frameToPart(pins);
     if (closer) return closeIn(closer);
     // The lower half is where a preview card floats.
@@ -42,22 +40,7 @@ function Drawing({ size, frame, index, label, still, chosenId, onChoose, onPress
           <Mark {...mark} />
         </Placed>
       ))}
-      {tags.map(({ x, y, pins, tag }) => {
-        const chosen = pins.some(({ id }) => id === chosenId);
-        return (
-          <Placed key={pins[0].id} x={x} y={y} touchable>
-            <Touchable
-              testID="map-pin"
-              aria-label={tag.label}
-              aria-pressed={chosen}
-              onPress={() => pressTag(pins, y)}
-              style={styles.target}
-            >
-              <PriceTag {...tag} chosen={chosen} />
-            </Touchable>
-          </Placed>
-        );
-      })}
+      <Tags tags={tags} chosenId={chosenId} onPress={pressTag} />
     </>
   );
 
@@ -94,7 +77,3 @@ export default function DrawnMap({ frame, pins, ...rest }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, justifyContent: 'center', borderRadius: RADIUS.lg },
-});

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACE } from '../../constants/theme';
+import { MAP_COLORS } from '../../constants/map';
+import { RADIUS, SPACE } from '../../constants/theme';
 import useMapFeatures from '../../hooks/useMapFeatures';
 import { cheapestFirst, updatePins } from '../../utils/map/pins';
 import { frameOf } from '../../utils/map/plane';
@@ -97,7 +98,15 @@ export default function ResultsMap({ rows, destination, renderPreview }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', right: SPACE.md, bottom: SPACE.md, pointerEvents: 'none' },
+  legend: {
+    position: 'absolute',
+    right: SPACE.sm,
+    bottom: SPACE.sm,
+    padding: SPACE.xs,
+    borderRadius: RADIUS.sm,
+    backgroundColor: MAP_COLORS.land,
+    pointerEvents: 'none',
+  },
   preview: {
     position: 'absolute',
     left: SPACE.md,

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     padding: PADDING,
     paddingTop: 1,
     borderRadius: RADIUS.sm,
-    backgroundColor: MAP_COLORS.backing,
+    backgroundColor: MAP_COLORS.land,
     pointerEvents: 'none',
   },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: COLORS.soft },
