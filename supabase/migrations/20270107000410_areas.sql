@@ -4,6 +4,8 @@
 create table private.area_rings (
   area_id text not null references public.destinations on delete cascade,
   is_hole boolean not null,
+  -- In millionths of a degree. Postgres takes any product under 1e-6 for zero, and in whole
+  -- degrees that would put hotels a street away on the outline.
   ring polygon not null,
   -- Holds the globe point of everything inside the ring.
   bounds extensions.cube not null
@@ -22,7 +24,8 @@ begin
   delete from private.area_rings where area_id = new.id;
 
   insert into private.area_rings (area_id, is_hole, ring, bounds)
-  select new.id, rings.place > 1, shape.ring, extensions.cube_enlarge(middle, reach.chord, 3)
+  select new.id, rings.place > 1, polygon(path(shape.ring) * point(1e6, 0)),
+    extensions.cube_enlarge(middle, reach.chord, 3)
   from jsonb_array_elements(new.polygon -> 'coordinates') part,
     jsonb_array_elements(part) with ordinality rings (points, place),
     lateral (
@@ -53,7 +56,7 @@ language sql stable security definer set search_path = '' rows 200 as $$
   select hotels.*
   from rings
   join public.hotels on public.globe_point(lat, lon) operator(extensions.<@) rings.bounds
-  where rings.ring @> point(lon, lat)
+  where rings.ring @> point(lon * 1e6, lat * 1e6)
   group by hotels.id
   having count(*) filter (where not is_hole) > count(*) filter (where is_hole)
 $$;

@@ -5,8 +5,6 @@ const MOST_POINTS_DRAWN = 300;
 // In degrees: from about 2 m to about 1 km.
 const TOLERANCES = Array.from({ length: 10 }, (_, step) => 0.00002 * 2 ** step);
 
-const pointCount = (multiPolygon) => multiPolygon.coordinates.flat(2).length;
-
 /** A GeoJSON Polygon or MultiPolygon as a MultiPolygon. */
 export const asMultiPolygon = ({ type, coordinates }) => ({
   type: 'MultiPolygon',
@@ -20,12 +18,23 @@ export function middleOf(geometry) {
   return { lat, lon };
 }
 
+// Rings go one by one, as lines: Turf refuses a whole polygon when one sliver of it collapses.
+function simplifyParts(parts, tolerance) {
+  const thin = (coordinates) => simplify({ type: 'LineString', coordinates }, { tolerance });
+  const enclosesLand = (ring) => ring.length >= 4;
+  return parts
+    .map((rings) => rings.map((ring) => thin(ring).coordinates))
+    .filter(([outline]) => enclosesLand(outline))
+    .map((rings) => rings.filter(enclosesLand));
+}
+
 /** A MultiPolygon with few enough points for a phone to draw; null if it already has. */
-export function simplified(multiPolygon) {
-  let simple = null;
+export function simplified({ type, coordinates }) {
+  let parts = coordinates;
   for (const tolerance of TOLERANCES) {
-    if (pointCount(simple ?? multiPolygon) <= MOST_POINTS_DRAWN) break;
-    simple = simplify(simple ?? multiPolygon, { tolerance });
+    if (parts.flat(2).length <= MOST_POINTS_DRAWN) break;
+    const simpler = simplifyParts(parts, tolerance);
+    if (simpler.length > 0) parts = simpler;
   }
-  return simple;
+  return parts === coordinates ? null : { type, coordinates: parts };
 }

@@ -1,7 +1,7 @@
 import { countryName, foldName, hotelKey, tellingWords } from '@roomwren/rules/names';
 
 // Scores are on the scale of a city's fame, the logarithm of its population: 6 is a million people.
-const FAME = { area: 5, landmark: 4.5, station: 4.4, airport: 4.3, largeAirport: 5.3 };
+const FAME = { area: 3.7, landmark: 3.2, station: 3.1, airport: 4.3, largeAirport: 5.3 };
 const SMALLEST_POPULATION = 500;
 
 // What each sort of name adds to fame when its start, or the whole of it, is typed. Other names
@@ -29,14 +29,14 @@ function wordsForCountry(code) {
   return countryWords.get(code);
 }
 
-const townFame = (population) => Math.log10(Math.max(population, SMALLEST_POPULATION));
+const townFame = (population = 0) => Math.log10(Math.max(population, SMALLEST_POPULATION));
 
-function fameOf({ type, kind, population = 0, isCapital, isLarge, otherNames }) {
+function fameOf({ type, kind, population, city, isCapital, isLarge, otherNames }) {
   if (type === 'city') return townFame(population) + (isCapital ? 0.3 : 0);
   if (kind === 'district') return townFame(population) - 0.3;
   if (kind === 'airport') return isLarge ? FAME.largeAirport : FAME.airport;
-  // The better known a place, the more languages have a name for it.
-  return FAME[kind ?? type] + Math.min(otherNames.length, 20) / 25;
+  // A famous place has names in many languages, and its replicas stand in smaller towns.
+  return FAME[kind ?? type] + Math.min(otherNames.length, 20) / 25 + townFame(city?.population) / 5;
 }
 
 /** "las vegas strip" gives "vegas strip" and "strip". */
@@ -93,6 +93,6 @@ export function hotelTerms({ name, stars }, city) {
     folded,
     key,
     words: [key, ...cityWords].join(' '),
-    fame: townFame(city?.population ?? 0) / 10 + (stars ?? 0) / 25,
+    fame: townFame(city?.population) / 10 + (stars ?? 0) / 25,
   };
 }

@@ -20,10 +20,12 @@ export const areas = {
   options: [CITY],
   load: loadAreas,
 
-  toRecords(values, { city }) {
-    const name = nameOf(values);
-    const geometry = toGeometry(values.geometry);
-    if (!geometry.type.endsWith('Polygon')) throw new Rejection('not a polygon', name);
-    return [{ name, geometry, otherNames: otherNamesOf(values), cityId: city }];
-  },
+  cleaner:
+    ({ city }) =>
+    (values) => {
+      const name = nameOf(values);
+      const geometry = toGeometry(values.geometry);
+      if (!geometry.type.endsWith('Polygon')) throw new Rejection('not a polygon', name);
+      return [{ name, geometry, otherNames: otherNamesOf(values), cityId: city }];
+    },
 };

@@ -1,4 +1,4 @@
-import { neededText, Rejection, toList, toText } from '../records/values.js';
+import { neededText, Rejection, toId, toList } from '../records/values.js';
 
 /** The usual names for the column that holds a thing's own name. */
 export const NAME_COLUMNS = `name nom nombre nome naam navn namn nazwa nazev nimi bezeichnung
@@ -31,9 +31,9 @@ export const HOTEL_FIELDS = {
 
 /** `{ hotelId }` or `{ hotelRef }`. Ours are whole numbers, so any other id is a publisher's. */
 export function hotelOf(values) {
-  const id = toText(values.hotel);
+  const id = toId(values.hotel);
   if (/^\d{1,15}$/.test(id)) return { hotelId: id };
-  const hotelRef = toText(values.hotelRef) || id;
+  const hotelRef = toId(values.hotelRef) || id;
   if (!hotelRef) throw new Rejection('no hotel id');
   return { hotelRef };
 }

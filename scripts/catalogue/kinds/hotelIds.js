@@ -1,5 +1,5 @@
 import { loadSourceHotels } from '../load.js';
-import { neededText, Rejection } from '../records/values.js';
+import { neededText, Rejection, toId } from '../records/values.js';
 import { HOTEL_FIELDS, hotelOf } from './common.js';
 
 /** @type {import('./index.js').Kind} */
@@ -17,8 +17,8 @@ export const hotelIds = {
   options: [{ flags: '--source <id>', description: 'whose ids they are', mandatory: true }],
   load: loadSourceHotels,
 
-  toRecords(values) {
-    const partnerId = neededText(values.partnerId, 'partner id', 100);
+  cleaner: () => (values) => {
+    const partnerId = neededText(toId(values.partnerId), 'partner id', 100);
     if (/^\d[.,]\d+E\+\d+$/i.test(partnerId)) {
       throw new Rejection('id was rounded by a spreadsheet', partnerId);
     }

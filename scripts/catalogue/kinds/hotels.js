@@ -7,10 +7,12 @@ import {
   toStars,
 } from '../records/hotelFacts.js';
 import { POSITION_FIELDS, POSITION_NEEDS, toPosition } from '../records/position.js';
-import { neededText, Rejection, toText } from '../records/values.js';
+import { neededText, Rejection, toId, toText } from '../records/values.js';
 import { NAME_COLUMNS } from './common.js';
 
 const MOST_ADDRESS_CHARS = 300;
+// "shop=bakery" is a shop, where a hotel list's "shop: yes" is a hotel that has one.
+const YES_OR_NO = /^(?:yes|no|y|n|true|false|0|1)$/i;
 const OSM_LODGING = /hotel|motel|hostel|guest_house|apartment|chalet|resort|bed_and_breakfast/;
 
 function addressOf({ address, street, houseNumber, postcode, town }) {
@@ -24,8 +26,8 @@ function addressOf({ address, street, houseNumber, postcode, town }) {
 }
 
 // A GeoNames dump or an OpenStreetMap extract may hold everything else as well.
-const isLodging = ({ featureCode = 'HTL', tourism, otherUse }) =>
-  featureCode === 'HTL' && (tourism ? OSM_LODGING.test(tourism) : !otherUse);
+const isLodging = ({ featureCode = 'HTL', tourism, otherUse = 'no' }) =>
+  featureCode === 'HTL' && (tourism ? OSM_LODGING.test(tourism) : YES_OR_NO.test(otherUse));
 
 /** @type {import('./index.js').Kind} */
 export const hotels = {
@@ -85,13 +87,13 @@ export const hotels = {
   needs: [['name'], ...POSITION_NEEDS],
   load: loadHotels,
 
-  toRecords(values) {
+  cleaner: () => (values) => {
     if (!isLodging(values)) throw new Rejection('not a hotel', values.name);
     return [
       {
         name: neededText(values.name, 'name'),
         ...toPosition(values),
-        ref: toText(values.ref),
+        ref: toId(values.ref),
         stars: toStars(values.stars),
         address: addressOf(values),
         brand: toText(values.brand),

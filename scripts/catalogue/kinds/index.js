@@ -11,8 +11,8 @@ import { tips } from './tips.js';
  * @property {Record<string, import('../records/columns.js').Field>} fields
  * @property {string[][]} needs A file must have one field from each list.
  * @property {{ flags, description, choices?, mandatory? }[]} [options] Beyond those for columns.
- * @property {(values: object, options: object) => object[]} toRecords Cleans one row's values, or
- *   throws a Rejection.
+ * @property {(options: object) => (values: object) => object[]} cleaner Makes the function that
+ *   turns each row of one file into records, or throws a Rejection.
  * @property {(client, records, options) => Promise<import('../load/staging.js').Outcome>} load
  */
 

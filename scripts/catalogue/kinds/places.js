@@ -36,13 +36,17 @@ export const places = {
   options: [CITY],
   load: loadPlaces,
 
-  toRecords({ featureCode, kinds = [], ...values }, { city }) {
-    const name = nameOf(values);
-    // A GeoNames dump also lists every stream and hill.
-    const kind = featureCode
-      ? kindOf(featureCode)
-      : (kinds.map(([, value]) => kindOf(value)).find(Boolean) ?? 'landmark');
-    if (!kind) throw new Rejection('not a place to stay near', name);
-    return [{ name, ...toPosition(values), kind, otherNames: otherNamesOf(values), cityId: city }];
-  },
+  cleaner:
+    ({ city }) =>
+    ({ featureCode, kinds = [], ...values }) => {
+      const name = nameOf(values);
+      // A GeoNames dump also lists every stream and hill.
+      const kind = featureCode
+        ? kindOf(featureCode)
+        : (kinds.map(([, value]) => kindOf(value)).find(Boolean) ?? 'landmark');
+      if (!kind) throw new Rejection('not a place to stay near', name);
+      return [
+        { name, ...toPosition(values), kind, otherNames: otherNamesOf(values), cityId: city },
+      ];
+    },
 };

@@ -1,6 +1,6 @@
 import { isCurrency } from '@roomwren/rules/money';
 import { loadExchangeRates } from '../load.js';
-import { Rejection, toAmount, toDay, toText } from '../records/values.js';
+import { amountReader, Rejection, toDay, toText } from '../records/values.js';
 import { DATE_ORDER } from './common.js';
 
 const codeOf = (value) => toText(value).toUpperCase();
@@ -13,6 +13,18 @@ function quotesIn({ currency, rate, byCurrency = [] }) {
   }
   if (!isCurrency(codeOf(currency))) throw new Rejection('not an ISO 4217 currency', currency);
   return [[currency, rate]];
+}
+
+function toRates({ base = 'EUR', date, ...values }, dateOrder, toAmount) {
+  if (codeOf(base) !== 'EUR') throw new Rejection('rate is not per euro', base);
+  const quotes = quotesIn(values);
+  if (quotes.length === 0) throw new Rejection('no rate');
+  const asOf = toDay(date, dateOrder);
+  return quotes.map(([currency, rate]) => {
+    const perEuro = toAmount(rate);
+    if (!(perEuro > 0 && perEuro < Infinity)) throw new Rejection('not a positive rate', rate);
+    return { currency: codeOf(currency), perEuro, asOf };
+  });
 }
 
 /** @type {import('./index.js').Kind} */
@@ -38,15 +50,8 @@ export const rates = {
   ],
   load: loadExchangeRates,
 
-  toRecords({ base = 'EUR', date, ...values }, { dateOrder, decimal }) {
-    if (codeOf(base) !== 'EUR') throw new Rejection('rate is not per euro', base);
-    const quotes = quotesIn(values);
-    if (quotes.length === 0) throw new Rejection('no rate');
-    const asOf = toDay(date, dateOrder);
-    return quotes.map(([currency, rate]) => {
-      const perEuro = toAmount(rate, decimal);
-      if (!(perEuro > 0 && perEuro < Infinity)) throw new Rejection('not a positive rate', rate);
-      return { currency: codeOf(currency), perEuro, asOf };
-    });
+  cleaner({ dateOrder, decimal }) {
+    const toAmount = amountReader(decimal);
+    return (values) => toRates(values, dateOrder, toAmount);
   },
 };

@@ -30,13 +30,15 @@ export const tips = {
   options: [DATE_ORDER],
   load: loadTips,
 
-  toRecords: (values, { dateOrder }) => [
-    {
-      ...hotelOf(values),
-      kind: kindOf(values.kind),
-      roomLabel: labelOf(values.room),
-      reason: neededText(values.reason, 'reason', 500),
-      updatedAt: values.date && toDay(values.date, dateOrder),
-    },
-  ],
+  cleaner:
+    ({ dateOrder }) =>
+    (values) => [
+      {
+        ...hotelOf(values),
+        kind: kindOf(values.kind),
+        roomLabel: labelOf(values.room),
+        reason: neededText(values.reason, 'reason', 500),
+        updatedAt: values.date && toDay(values.date, dateOrder),
+      },
+    ],
 };

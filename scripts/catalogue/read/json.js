@@ -45,14 +45,16 @@ function outermostObjects() {
 /** @returns {AsyncIterable<import('./rows.js').Row>} The records of a JSON or GeoJSON document. */
 export async function* jsonRows(text) {
   let row = 0;
-  for await (const record of joined(
-    text,
-    new Parser({ streamValues: false }),
-    outermostObjects(),
-  )) {
-    yield { row: ++row, cells: cellsOf(record) };
+  const records = joined(text, new Parser({ streamValues: false }), outermostObjects());
+  try {
+    for await (const record of records) yield { row: ++row, cells: cellsOf(record) };
+  } catch (error) {
+    throw new Error(`It breaks off after record ${row}: ${error.message}`, { cause: error });
   }
 }
+
+/** Whether a text begins as JSON does, and not with a title such as "[Draft] Hotels". */
+export const isJson = (head) => /^\s*[[{]\s*[[\]{}"]/.test(head);
 
 /** Whether a text begins with a whole object on a line of its own, and more follow. */
 export const isJsonLines = (head) => /^\s*(?:\x1e|\{.*\}\s*\n\s*\{)/.test(head);

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { CommandError } from '../../lib/command.js';
 import { csvRows } from './csv.js';
 import { geonamesFields, isGeonames } from './geonames.js';
-import { isJsonLines, jsonLine, jsonRows } from './json.js';
+import { isJson, isJsonLines, jsonLine, jsonRows } from './json.js';
 import { readText } from './text.js';
 
 /**
@@ -51,7 +51,7 @@ export async function* readRows(path, columns, options) {
   try {
     const { head, text } = await peek(readText(path, options));
     if (isJsonLines(head)) yield* lineRows(text, jsonLine);
-    else if (/^\s*[[{]/.test(head)) yield* jsonRows(text);
+    else if (isJson(head)) yield* jsonRows(text);
     else if (isGeonames(head)) yield* lineRows(text, geonamesLine);
     else yield* csvRows(text, head, columns);
   } catch (error) {

@@ -90,7 +90,8 @@ const DEGREES =
 function toDegrees(value) {
   if (typeof value === 'number') return value;
   const text = String(value).trim().replace(',', '.').replace(/[−–]/, '-');
-  if (text && Number.isFinite(Number(text))) return Number(text);
+  const plain = Number(text.normalize('NFKC'));
+  if (text && Number.isFinite(plain)) return plain;
 
   const match = DEGREES.exec(text);
   if (!match) throw new Rejection('unreadable coordinates', value);
@@ -114,26 +115,39 @@ const fromOverpass = (nodes) => ({
   coordinates: nodes.map((node) => [node?.lon, node?.lat]),
 });
 
-function latThenLon({ latitude, longitude, latLon, lonLat, pair, geometry }) {
-  const isWkt = typeof pair === 'string' && /^\s*point/i.test(pair);
-  const shape = isWkt ? pair : geometry;
-  // A feature's own geometry is in degrees, where its "x" and "y" are often in a local grid.
-  if (latitude !== undefined && longitude !== undefined && !shape?.type) {
-    return [latitude, longitude].map(toDegrees);
-  }
-  if (latLon) return toPair(latLon);
-  if (lonLat) return toPair(lonLat).reverse();
-  // People write latitude first, and GeoJSON's lists have it last.
-  if (pair && !shape) return Array.isArray(pair) ? toPair(pair).reverse() : toPair(pair);
-  const { lat, lon } = middleOf(toGeometry(Array.isArray(shape) ? fromOverpass(shape) : shape));
+function fromGeometry(value) {
+  const { lat, lon } = middleOf(toGeometry(Array.isArray(value) ? fromOverpass(value) : value));
   return [lat, lon];
 }
 
-/** A row's position, from whichever of POSITION_FIELDS it has. */
+function fromUnlabelledPair(value) {
+  if (value.type || /^\s*point/i.test(value)) return fromGeometry(value);
+  // People write latitude first, and GeoJSON's lists have it last.
+  return Array.isArray(value) ? toPair(value).reverse() : toPair(value);
+}
+
+// Each gives [lat, lon], or nothing where the row lacks its columns.
+const READERS = [
+  ({ latitude, longitude }) =>
+    latitude !== undefined && longitude !== undefined && [latitude, longitude].map(toDegrees),
+  ({ latLon }) => latLon && toPair(latLon),
+  ({ lonLat }) => lonLat && toPair(lonLat).reverse(),
+  ({ geometry }) => geometry && fromGeometry(geometry),
+  ({ pair }) => pair && fromUnlabelledPair(pair),
+];
+
+/**
+ * A row's position, from the first of its POSITION_FIELDS that is in degrees: publishers often give
+ * one in a national grid as well.
+ */
 export function toPosition(values) {
-  const [lat, lon] = latThenLon(values);
-  if (!isOnGlobe([lon, lat])) throw new Rejection(OFF_THE_GLOBE, `${lat}, ${lon}`);
-  // What a failed geocoder leaves behind.
-  if (lat === 0 && lon === 0) throw new Rejection('no coordinates');
-  return { lat, lon };
+  let offGlobe;
+  for (const read of READERS) {
+    const [lat, lon] = read(values) || [0, 0];
+    // 0, 0 is also what a failed geocoder leaves behind.
+    if (lat === 0 && lon === 0) continue;
+    if (isOnGlobe([lon, lat])) return { lat, lon };
+    offGlobe = `${lat}, ${lon}`;
+  }
+  throw new Rejection(offGlobe ? OFF_THE_GLOBE : 'no coordinates', offGlobe);
 }

@@ -13,12 +13,13 @@ import { Rejection } from './values.js';
  */
 export async function* readRecords(kind, path, options, tally) {
   const columns = new Columns(kind, options.columns ?? {});
+  const clean = kind.cleaner(options);
   for await (const { row, cells, fault } of readRows(path, columns, options)) {
     tally.read += 1;
     let records = [];
     try {
       if (fault) throw new Rejection(fault);
-      records = kind.toRecords(columns.pick(cells), options);
+      records = clean(columns.pick(cells));
     } catch (error) {
       if (error instanceof CommandError) throw new CommandError(`Row ${row}: ${error.message}`);
       if (!(error instanceof Rejection)) throw error;

@@ -37,24 +37,35 @@ export function neededText(value, what, mostChars = 200) {
 export const toList = (value, separator = /[,;|]/) =>
   (Array.isArray(value) ? value : toText(value).split(separator)).map(toText).filter(Boolean);
 
+/** An id, without the ".0" that data tools add to whole numbers. */
+export const toId = (value) => toText(value).replace(/^(\d+)\.0$/, '$1');
+
 /**
- * A number that may group its thousands. "1,234" stops the import unless `decimal` says which
- * mark it has.
- * @param {unknown} value
+ * Reads one file's numbers, which may group their thousands. Unless `decimal` gives the mark, the
+ * import stops at "1,234" before any sure decimal comma, and at "1.234" in a file that has one.
  * @param {',' | '.'} [decimal]
+ * @returns {(value: unknown) => number}
  */
-export function toAmount(value, decimal) {
-  if (typeof value === 'number') return value;
-  const text = toText(value).replace(/[ '’]/g, '');
-  if (!decimal && /^[1-9]\d{0,2},\d{3}$/.test(text)) {
-    throw new CommandError(`"${text}" can be read two ways. Add --decimal , or --decimal .`);
-  }
-  const hasDecimalComma = decimal ? decimal === ',' : /^[^,]*,[^,.]*$/.test(text);
-  return Number(
-    hasDecimalComma ? text.replaceAll('.', '').replace(',', '.') : text.replaceAll(',', ''),
-  );
+export function amountReader(decimal) {
+  let hasCommas = false;
+  const doubtful = {};
+  return (value) => {
+    if (typeof value === 'number') return value;
+    const text = toText(value).normalize('NFKC').replace(/[ '’]/g, '');
+    const endsAfterComma = /^[^,]*,[^,.]*$/.test(text);
+    if (/^[1-9]\d{0,2}[,.]\d{3}$/.test(text)) doubtful[text.at(-4)] = text;
+    else hasCommas ||= endsAfterComma;
+
+    const unclear = !decimal && doubtful[hasCommas ? '.' : ','];
+    if (unclear) {
+      throw new CommandError(`"${unclear}" can be read two ways. Add --decimal , or --decimal .`);
+    }
+    const isComma = decimal ? decimal === ',' : endsAfterComma;
+    return Number(isComma ? text.replaceAll('.', '').replace(',', '.') : text.replaceAll(',', ''));
+  };
 }
 
+const ISO_DAY = 'yyyy-MM-dd';
 const DAY_FORMATS = ['yyyy M d', 'yyyyMMdd', 'd MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy'];
 const NUMERIC_FORMATS = { dmy: ['d M yy', 'd M yyyy'], mdy: ['M d yy', 'M d yyyy'] };
 const TIME_OF_DAY = /[T ]\d\d?:\d\d.*/;
@@ -66,13 +77,15 @@ const TIME_OF_DAY = /[T ]\d\d?:\d\d.*/;
  */
 export function toDay(value, order) {
   const text = toText(value).replace(TIME_OF_DAY, '');
+  // A spreadsheet's day number counts from the end of 1899.
+  if (/^\d{5}$/.test(text)) return format(new Date(1899, 11, 30 + Number(text)), ISO_DAY);
   // Nobody puts the month first with dots.
   const known = order ?? (text.includes('.') ? 'dmy' : null);
   const numeric = known ? NUMERIC_FORMATS[known] : Object.values(NUMERIC_FORMATS).flat();
   const days = [...DAY_FORMATS, ...numeric]
     .map((pattern) => parse(text.replace(/[-/., ]+/g, ' '), pattern, new Date()))
     .filter((date) => isValid(date) && date.getFullYear() > 1900)
-    .map((date) => format(date, 'yyyy-MM-dd'));
+    .map((date) => format(date, ISO_DAY));
   if (days.length === 0) throw new Rejection('not a date', text);
   if (days.some((day) => day !== days[0])) {
     throw new CommandError(`"${text}" can be read two ways. Add --date-order dmy or mdy.`);

@@ -11,8 +11,7 @@ const FILLER = new Set(
 );
 
 /** A name or a query as they are compared: folded, with "St" and its like spelt out. */
-export const foldName = (text) =>
-  foldText(text.replaceAll('´', "'")).replace(ABBREVIATION, (short) => SPELT_OUT[short]);
+export const foldName = (text) => foldText(text).replace(ABBREVIATION, (short) => SPELT_OUT[short]);
 
 /** The words of a folded name that tell one hotel from another. */
 export const tellingWords = (folded) => folded.split(' ').filter((word) => !FILLER.has(word));
