@@ -3,12 +3,12 @@ import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import { getCalendars } from 'expo-localization';
+import { DEVICE } from '../constants/device';
 
 const MONDAY = 1;
 
-// Only browsers draw this calendar, and they number Sunday 7 where date-fns has 0.
-const weekStartsOn = (getCalendars()[0].firstWeekday ?? MONDAY) % 7;
+// Only browsers draw this calendar. Those that know the region's week number Sunday 7, not 0.
+const weekStartsOn = (new Intl.Locale(DEVICE.locale).getWeekInfo?.().firstDay ?? MONDAY) % 7;
 
 /** Each month, as `YYYY-MM`, from that of the day `first` to that of the day `last`. */
 export const monthsBetween = (first, last) =>

@@ -88,6 +88,9 @@ test('pins and camera stay where the traveller put them while ten polls arrive',
   }
   expect(await centre.boundingBox()).toMatchObject(dragged);
   await expect(pinsOf(page).first()).toContainText('€300');
+
+  await page.getByRole('button', { name: 'Recentre the map' }).click();
+  await expect(scale).toHaveText(firstScale);
 });
 
 test('two hotels on one point can both be chosen, at the totals on their cards', async ({

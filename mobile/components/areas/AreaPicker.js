@@ -90,7 +90,7 @@ export default function AreaPicker({ city, initialIds, verb, onDone }) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 6, borderBottomWidth: 1, borderColor: COLORS.hairline },
-  list: { flex: 5 },
+  map: { flex: 1.1, borderBottomWidth: 1, borderColor: COLORS.hairline },
+  list: { flex: 1 },
   rows: { padding: SPACE.gutter },
 });

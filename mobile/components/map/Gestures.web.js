@@ -12,8 +12,16 @@ const SURFACE = {
   inset: 0,
   overflow: 'clip',
   cursor: 'grab',
+  touchAction: 'none',
   outlineOffset: -3,
 };
+
+// A finger's events go to the element that it first touched, even once a zoom has removed that pin.
+function followTouch({ target, currentTarget: surface }) {
+  select(target).on('touchmove.follow touchend.follow touchcancel.follow', (event) => {
+    if (!target.isConnected) surface.dispatchEvent(new TouchEvent(event.type, event));
+  });
+}
 
 /** The browser's twin: drag, wheel, pinch and arrow keys. A drag never ends in a click. */
 export default function Gestures({ label, onMove, onTap, children }) {
@@ -29,7 +37,10 @@ export default function Gestures({ label, onMove, onTap, children }) {
         move({ factor, dx: transform.x - last.x * factor, dy: transform.y - last.y * factor });
         last = transform;
       });
-    const selection = select(surface.current).call(watch).on('dblclick.zoom', null);
+    const selection = select(surface.current)
+      .on('touchstart', followTouch)
+      .call(watch)
+      .on('dblclick.zoom', null);
     return () => selection.on('.zoom', null);
   }, []);
 

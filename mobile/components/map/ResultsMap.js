@@ -60,6 +60,11 @@ export default function ResultsMap({ rows, destination, renderPreview }) {
   const spot = choice?.ids.flatMap((id) => rows.find(({ hotel }) => hotel.id === id) ?? []) ?? [];
   const shown = spot.find(({ hotel }) => hotel.id === choice.id) ?? spot[0];
 
+  function toggle(pressed) {
+    const ids = cheapestFirst(pressed).map(({ id }) => id);
+    setChoice(ids.includes(shown?.hotel.id) ? null : { ids });
+  }
+
   return (
     <Column fill testID="results-map">
       <MapCanvas
@@ -73,7 +78,7 @@ export default function ResultsMap({ rows, destination, renderPreview }) {
         centre={destination.centres.length === 1 ? centre : undefined}
         pins={pins}
         chosenId={shown?.hotel.id}
-        onChoose={(chosen) => setChoice({ ids: cheapestFirst(chosen).map(({ id }) => id) })}
+        onChoose={toggle}
         onPress={() => setChoice(null)}
       />
       {pins.some(({ matches }) => matches) && (

@@ -1,5 +1,5 @@
 import { nightsOf } from '@roomwren/rules/stay';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 import { COLORS, RADIUS, SPACE, TOUCH } from '../../constants/theme';
 import useNearMe from '../../hooks/useNearMe';
 import { setDestination } from '../../stores/searchForm';
@@ -8,8 +8,11 @@ import { formatParty, plural } from '../../utils/words';
 import { Card, Column, Divider, Icon, IconButton, Row, Tag, Text, Touchable } from '../ui';
 import NearMeDialog from './NearMeDialog';
 
+const TAG_FROM_WIDTH = 360;
+
 /** One line of the form. `values` maps each caption to the text under it. */
 function Line({ icon, values, tone, tag, onPress }) {
+  const hasRoomForTag = useWindowDimensions().width >= TAG_FROM_WIDTH;
   const entries = Object.entries(values);
   return (
     <Touchable
@@ -29,7 +32,7 @@ function Line({ icon, values, tone, tag, onPress }) {
             </Text>
           </Column>
         ))}
-        {tag && <Tag label={tag} />}
+        {tag && hasRoomForTag && <Tag label={tag} />}
       </Row>
     </Touchable>
   );

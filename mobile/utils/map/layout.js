@@ -6,10 +6,11 @@ import { KM_PER_DEGREE, toPlane } from './plane';
 /** @typedef {{ x: number, y: number, width: number, height: number }} Box By its centre, in pixels. */
 
 const TILE_PX = 512;
-const CLUSTER_PX = 58;
+const CLUSTER_PX = 62;
 const DEEPEST_ZOOM = 19;
 // Tags just outside the window still take part, so that those inside do not regroup during a pan.
 const OVERSCAN_PX = 160;
+const NUDGES_PX = [0, -10, 10, -20, 20];
 
 /** The width and height of a mark, such as the destination's. */
 export const MARK_SIZE = 38;
@@ -56,7 +57,8 @@ function tagAt({ x, y }, members, marks) {
 
 /**
  * The price tags to draw, none over another or over a mark. Clusters are round and tags are wide,
- * so those that still touch are joined. They come in their pins' order, which keeps the focus.
+ * so those that touch are nudged apart or else joined. They come in their pins' order, which keeps
+ * the keyboard's focus in place.
  * @param {Box[]} marks
  * @returns {(Box & { pins: import('./pins').Pin[], tag: ReturnType<typeof tagOf> })[]}
  */
@@ -70,8 +72,10 @@ export function placeTags(index, marks, view) {
 
   const placed = [];
   function place(tag) {
+    const isFree = (box) => ![...marks, ...placed].some((other) => overlap(box, other));
+    const free = NUDGES_PX.map((by) => ({ ...tag, y: tag.y + by })).find(isFree);
+    if (free) return placed.push(free);
     const under = placed.findIndex((other) => overlap(tag, other));
-    if (under === -1) return placed.push(tag);
     const [other] = placed.splice(under, 1);
     return place(tagAt(other, [...other.members, ...tag.members], marks));
   }

@@ -1,5 +1,5 @@
 import { distanceKm } from '@roomwren/rules/geo';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { forAll } from '../../../tests/support/property';
 import { cameraOn, fromScreen, moved, SCALES, toScreen } from './camera';
 import { placeLabels } from './labels';
