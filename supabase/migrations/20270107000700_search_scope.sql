@@ -135,45 +135,42 @@ begin
   return (
     select json_build_object(
       'id', coalesce(array_agg(id), '{}'), 'name', array_agg(name), 'stars', array_agg(stars),
-      'lat', array_agg(lat), 'lon', array_agg(lon), 'area', array_agg(area),
+      'lat', array_agg(lat), 'lon', array_agg(lon),
+      'area', array_agg((select area.name from public.destinations area where area.id = area_id)),
       'chainCode', array_agg(chain_code), 'amenities', array_agg(array_to_string(amenities, ' ')),
       'photoUrl', array_agg(photo_urls[1]), 'reviewScore', array_agg(review_score),
       'hasTips', array_agg(has_tips::integer))
-    from (
-      select hotel.*, area.name as area
-      from unnest(ids) with ordinality as picked (id, place)
-      join public.hotels hotel using (id)
-      left join public.destinations area on area.id = hotel.area_id
-      order by place
-    ) card);
+    from public.hotels where id = any (ids));
 end $$;
 
--- The sources that sell any of these hotels, and which. A poll's cursor has one bit for each, so
--- a search asks at most the 50 that sell the most.
+-- The sources that sell any of these hotels, and which; all ids are in ascending order. A poll's
+-- cursor has one bit for each source, so a search asks at most the 50 that sell the most.
 create function private.sources_selling(ids integer[])
 returns table (source public.sources, hotel_ids integer[], partner_ids text[])
 language plpgsql stable set search_path = '' as $$
 begin
   return query
-  with picked as materialized (
-    select id, chain_code from public.hotels where id = any (ids) order by id
+  with in_chains as materialized (
+    select id, chain_code from public.hotels where id = any (ids) and chain_code is not null order by id
   ), mapped as materialized (
     select * from public.source_hotels where hotel_id = any (ids) order by hotel_id
   )
   select seller, sold.*
   from public.sources seller,
     lateral (
-      select array_agg(id) as ids from picked
-      where seller.chain_codes is null or chain_code = any (seller.chain_codes)
-    ) served,
+      select ids where seller.chain_codes is null and ids <> '{}'
+      union all
+      select array_agg(id) from in_chains where chain_code = any (seller.chain_codes) having count(*) > 0
+    ) served (ids),
     lateral (
       select served.ids, null::text[] where not seller.own_hotel_ids
       union all
       select array_agg(hotel_id), array_agg(partner_hotel_id) from mapped
       where seller.own_hotel_ids and source_id = seller.id
         and (seller.chain_codes is null or hotel_id = any (served.ids))
+      having count(*) > 0
     ) sold
-  where seller.enabled and sold.ids is not null
+  where seller.enabled
   order by cardinality(sold.ids) desc, seller.id
   limit 50;
 end $$;

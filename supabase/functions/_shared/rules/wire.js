@@ -142,25 +142,30 @@ export function unpackOffers(answer, search, { now, deviceAheadMs }) {
   });
 }
 
+function hotelAt(columns, at, centres) {
+  const position = { lat: columns.lat[at], lon: columns.lon[at] };
+  return {
+    id: String(columns.id[at]),
+    name: columns.name[at],
+    stars: columns.stars[at],
+    lat: position.lat,
+    lon: position.lon,
+    area: columns.area[at],
+    chainCode: columns.chainCode[at],
+    amenities: columns.amenities[at].split(' ').filter(Boolean),
+    photoUrl: columns.photoUrl[at],
+    reviewScore: columns.reviewScore[at],
+    hasTips: columns.hasTips[at] === 1,
+    distanceKm: Math.min(...centres.map((centre) => distanceKm(centre, position))),
+  };
+}
+
 /**
+ * A search's hotels, nearest first.
  * @param {Record<string, unknown[]>} columns As the SQL function `hotel_columns` packs them.
  * @param {import('./geo.js').Point[]} centres A hotel's distance is to the nearest of these.
  */
 export const unpackHotels = (columns, centres) =>
-  columns.id.map((id, at) => {
-    const position = { lat: columns.lat[at], lon: columns.lon[at] };
-    return {
-      id: String(id),
-      name: columns.name[at],
-      stars: columns.stars[at],
-      lat: position.lat,
-      lon: position.lon,
-      area: columns.area[at],
-      chainCode: columns.chainCode[at],
-      amenities: columns.amenities[at].split(' ').filter(Boolean),
-      photoUrl: columns.photoUrl[at],
-      reviewScore: columns.reviewScore[at],
-      hasTips: columns.hasTips[at] === 1,
-      distanceKm: Math.min(...centres.map((centre) => distanceKm(centre, position))),
-    };
-  });
+  columns.id
+    .map((_, at) => hotelAt(columns, at, centres))
+    .sort((a, b) => a.distanceKm - b.distanceKm);

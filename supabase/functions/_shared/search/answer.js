@@ -24,7 +24,7 @@ function storedForm(offers, { depth, checkIn, checkOut, rooms, guests, partnerId
 /**
  * Asks one source, and returns its answer or its failure as `store_answers` takes it. Never throws.
  * @param {object} source A `sources` row.
- * @param {import('../sources/index.js').RateQuery} query
+ * @param {import('../sources/search.js').RateQuery} query
  */
 export async function fetchAnswer(source, query) {
   const askedAt = Date.now();

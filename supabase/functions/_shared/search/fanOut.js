@@ -6,9 +6,9 @@ import { fetchAnswer } from './answer.js';
  * write share the next one, so a busy database gets fewer calls. If a write is lost, its sources
  * count as unavailable at their deadline.
  * @param {object[]} asks From `start_search`.
- * @param {object} request
+ * @param {import('../sources/search.js').RateQuery} query About all the search's hotels.
  */
-export async function fanOut(asks, request) {
+export async function fanOut(asks, query) {
   let unwritten = null;
   let writes = Promise.resolve();
 
@@ -20,8 +20,8 @@ export async function fanOut(asks, request) {
 
   await Promise.all(
     asks.map(async ({ id, source, hotelIds, partnerIds }) => {
-      const query = { ...request, hotelIds: hotelIds.split(' '), partnerIds };
-      const answer = await fetchAnswer(source, query);
+      const sold = { hotelIds: hotelIds ?? query.hotelIds, partnerIds };
+      const answer = await fetchAnswer(source, { ...query, ...sold });
       if (!unwritten) writes = writes.then(write);
       unwritten = { ...unwritten, [id]: answer };
     }),

@@ -16,8 +16,8 @@ async function checkStay(request) {
   if (problem) throw new ApiError(400, problem, STAY_MESSAGES[problem]);
 }
 
-async function finishSearch({ asks, timeZone, purgeDue }, request) {
-  await fanOut(asks, { ...request, timeZone });
+async function finishSearch({ asks, hotelIds, timeZone, purgeDue }, request) {
+  await fanOut(asks, { ...request, hotelIds, timeZone });
   if (purgeDue) await rpc('purge_searches');
 }
 
