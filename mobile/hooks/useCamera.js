@@ -35,7 +35,7 @@ export default function useCamera(home, size) {
       setCamera((latest) => moved({ ...latest, ...size }, step));
     },
     zoomBy,
-    panUp: (px) => flyTo({ ...camera, y: camera.y + px / camera.scale }),
+    panBy: (dx, dy) => flyTo(moved({ ...camera, ...size }, { factor: 1, dx, dy })),
     /** Goes to `frame`, and closer than now even where that frame would fill the window. */
     closeIn(frame) {
       const target = cameraOn(home, frame, size);

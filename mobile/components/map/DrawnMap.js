@@ -15,19 +15,22 @@ import Placed from './Placed';
 import ScaleBar, { scaleBox } from './ScaleBar';
 import Tags from './Tags';
 
+const CLEAR_SHARE = 0.4;
+
 function Drawing({ size, frame, index, label, still, chosenId, onChoose, onPress, ...content }) {
-  const { view, move, zoomBy, panUp, closeIn, goHome } = useCamera(frame, size);
+  const { view, move, zoomBy, panBy, closeIn, goHome } = useCamera(frame, size);
   const at = (point) => toScreen(view, toPlane(frame, point));
   const marks = content.marks.map((mark) => ({ ...at(mark), width: MARK_SIZE, height: MARK_SIZE }));
   const tags = placeTags(index, marks, view);
   const furniture = still ? [scaleBox(view)] : [scaleBox(view), controlsBox(view)];
   const labels = placeLabels(content, at, [...marks, ...tags, ...furniture], view);
 
-  function pressTag({ pins, y }) {
+  function pressTag({ pins, x, y, width }) {
     const closer = frameToPart(pins);
     if (closer) return closeIn(closer);
-    // The lower half is where a preview card floats.
-    if (y > size.height / 2) panUp(y - size.height / 3);
+    // Wholly into view, and above the lower part, where a preview card floats.
+    const wholeAt = Math.min(Math.max(x, width / 2), size.width - width / 2);
+    panBy(wholeAt - x, Math.min(0, size.height * CLEAR_SHARE - y));
     return onChoose(pins);
   }
 

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import { Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { areaPaint, GOOGLE_MAP_STYLE } from '../../constants/map';
-import { FRAME_MARGIN } from '../../utils/map/camera';
 import { areaLook } from '../../utils/map/labels';
 import { frameToPart, tagOf } from '../../utils/map/pins';
 import { partsOf, regionOf } from '../../utils/map/plane';
@@ -12,7 +11,7 @@ import Mark from './Mark';
 import PriceTag from './PriceTag';
 import StillMarker from './StillMarker';
 
-const CLUSTER_RADIUS = 72;
+const CLUSTER_RADIUS = 80;
 const LAYERS = { name: 1, mark: 2, tag: 3, chosen: 4 };
 
 const coordinateOf = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
@@ -64,7 +63,7 @@ export default function GoogleMap(props) {
 
   function pressTag(pressed) {
     const closer = frameToPart(pressed);
-    if (closer) map.current.animateToRegion(regionOf(closer, FRAME_MARGIN));
+    if (closer) map.current.animateToRegion(regionOf(closer));
     else onChoose(pressed);
   }
 
@@ -96,7 +95,7 @@ export default function GoogleMap(props) {
       accessibilityLabel={label}
       provider={PROVIDER_GOOGLE}
       customMapStyle={GOOGLE_MAP_STYLE}
-      initialRegion={regionOf(frame, FRAME_MARGIN)}
+      initialRegion={regionOf(frame)}
       liteMode={still}
       rotateEnabled={false}
       pitchEnabled={false}

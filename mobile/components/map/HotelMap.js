@@ -6,9 +6,9 @@ import { formatDistance } from '../../utils/words';
 import { Card } from '../ui';
 import MapCanvas from './MapCanvas';
 
-const LEAST_SPAN_KM = 1.4;
+const LEAST_SPAN_KM = 1.2;
 // Nearer than this the two marks would touch; further, the hotel's own streets would be lost.
-const CENTRE_SHOWN_KM = { from: 0.25, to: 8 };
+const CENTRE_SHOWN_KM = { from: 0.35, to: 8 };
 
 /**
  * A small, still map of a hotel among its areas and landmarks.
@@ -21,8 +21,8 @@ export default function HotelMap({ hotel, centre }) {
     { lat: hotel.lat, lon: hotel.lon, name: hotel.name, icon: 'bed', tone: 'warm' },
     ...(showsCentre ? [{ ...centre, icon: 'star', tone: 'link' }] : []),
   ];
-  const frame = frameOf(marks, Math.max(LEAST_SPAN_KM, showsCentre ? away * 1.3 : 0));
-  const features = useMapFeatures(hotel, Math.ceil(frame.widthKm * 2));
+  const frame = frameOf(marks, LEAST_SPAN_KM);
+  const features = useMapFeatures(hotel, Math.ceil(frame.widthKm + 2 * frame.heightKm));
   const where = showsCentre ? `, ${formatDistance(away)} from ${centre.name}` : '';
 
   return (

@@ -8,8 +8,8 @@ import { toPlane } from './plane';
 
 export const SCALES = { least: 2, most: 4000 };
 
-/** How much more than its frame a map shows, so that pins at the edge are whole. */
-export const FRAME_MARGIN = 1.25;
+// Left free around a frame, so that tags at its edge are whole and clear of the buttons.
+const SPARE_PX = { across: 124, down: 76 };
 
 const limited = (scale) => Math.min(SCALES.most, Math.max(SCALES.least, scale));
 
@@ -26,7 +26,9 @@ export const fromScreen = (view, { x, y }) => ({
 /** @returns {Camera} The one that shows all of `frame` in a window of this size. */
 export const cameraOn = (origin, frame, { width, height }) => ({
   ...toPlane(origin, frame),
-  scale: limited(Math.min(width / frame.widthKm, height / frame.heightKm) / FRAME_MARGIN),
+  scale: limited(
+    Math.min((width - SPARE_PX.across) / frame.widthKm, (height - SPARE_PX.down) / frame.heightKm),
+  ),
 });
 
 /** @returns {Camera} Closer by `factor`, about the middle of the window. */

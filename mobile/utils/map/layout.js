@@ -6,7 +6,7 @@ import { KM_PER_DEGREE, toPlane } from './plane';
 /** @typedef {{ x: number, y: number, width: number, height: number }} Box By its centre, in pixels. */
 
 const TILE_PX = 512;
-const CLUSTER_PX = 62;
+const CLUSTER_PX = 74;
 const DEEPEST_ZOOM = 19;
 // Tags just outside the window still take part, so that those inside do not regroup during a pan.
 const OVERSCAN_PX = 160;

@@ -8,6 +8,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
  */
 
 export const KM_PER_DEGREE = 111.195;
+const REGION_MARGIN = 1.4;
 
 const wrap = (lon) => ((((lon + 180) % 360) + 360) % 360) - 180;
 const kmPerDegreeEast = ({ lat }) => KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
@@ -37,12 +38,12 @@ export function frameOf(points, leastKm = 0) {
   };
 }
 
-/** A {@link Frame} as a react-native-maps region, `margin` times its size. */
-export const regionOf = (frame, margin) => ({
+/** A {@link Frame} as a react-native-maps region, with a margin for the tags at its edge. */
+export const regionOf = (frame) => ({
   latitude: frame.lat,
   longitude: frame.lon,
-  latitudeDelta: (frame.heightKm * margin) / KM_PER_DEGREE,
-  longitudeDelta: (frame.widthKm * margin) / kmPerDegreeEast(frame),
+  latitudeDelta: (frame.heightKm * REGION_MARGIN) / KM_PER_DEGREE,
+  longitudeDelta: (frame.widthKm * REGION_MARGIN) / kmPerDegreeEast(frame),
 });
 
 /** An area's parts, each as its outline followed by its holes, as rings of {@link Point}s. */
