@@ -1,6 +1,6 @@
 import { countRisers } from '@roomwren/rules/rank';
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { useState } from 'react';
+import useScreenReaderHold from './useScreenReaderHold';
 
 // A hotel that climbs from 900th to 800th is no news.
 const NEWSWORTHY_PLACES = 20;
@@ -15,15 +15,7 @@ const NEWSWORTHY_PLACES = 20;
 export default function useHeldOrder(ranked) {
   const [held, setHeld] = useState(null);
   const hold = () => setHeld((order) => order ?? ranked);
-
-  // A phone's screen reader does not say where its focus is, so with one the list always holds.
-  const holdIf = useEffectEvent((isReading) => isReading && hold());
-  useEffect(() => {
-    if (Platform.OS === 'web') return undefined;
-    AccessibilityInfo.isScreenReaderEnabled().then((isReading) => holdIf(isReading));
-    const watch = AccessibilityInfo.addEventListener('screenReaderChanged', (on) => holdIf(on));
-    return () => watch.remove();
-  }, []);
+  useScreenReaderHold(hold);
 
   if (held) {
     const placed = new Set(held);

@@ -2,8 +2,7 @@ import { passing, termsOf } from '@roomwren/rules/filters';
 import { rankRows } from '@roomwren/rules/rank';
 import { rowMaker } from '@roomwren/rules/results';
 import { useMemo } from 'react';
-import { useShallow } from 'zustand/shallow';
-import { useFilterStore } from '../stores/filters';
+import { useFilterStore, useTerms } from '../stores/filters';
 import { useProfile } from '../stores/profile';
 import { useReferenceStore } from '../stores/reference';
 
@@ -27,7 +26,7 @@ const NO_LISTINGS = new Map();
 /** @returns {Rows} */
 export default function useRows(stay, listings = NO_LISTINGS) {
   const { sort, filters } = useFilterStore();
-  const terms = useFilterStore(useShallow((state) => termsOf(state.filters)));
+  const terms = useTerms();
   const profile = useProfile();
   const programmes = useReferenceStore((state) => state.programmes);
   const { purpose, budgetMin, budgetMax, amenities, loyaltyProgramIds } = profile;

@@ -6,7 +6,7 @@ import { callFunction } from '../lib/api';
 import { isActive, onActive } from '../lib/network';
 import { followSearch } from '../lib/searchStream';
 import { changeFilters, resetChoices } from './filters';
-import { lastResults } from './lastResults';
+import { lastSearch, restoreResults } from './lastResults';
 import { useProfileStore } from './profile';
 
 // For this long the server would only hand back the same answers.
@@ -123,8 +123,8 @@ export function startSearch(request) {
   // New dates keep the traveller's filters, but a range of totals belongs to one stay.
   if (last && isSamePlace(request, last)) changeFilters({ price: null });
   else resetChoices();
-  const saved = lastResults();
-  follow(request, isSameSearch(request, saved?.request) ? saved : null);
+  const saved = lastSearch();
+  follow(request, isSameSearch(request, saved?.request) ? restoreResults(saved) : null);
 }
 
 /** Stops polling for `request`, if that is the search still running. */

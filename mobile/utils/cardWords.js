@@ -3,6 +3,7 @@ import { formatTotal, priceOf } from './money';
 import { formatShare, MEAL_WORDS } from './offers';
 import { formatDistance, plural } from './words';
 
+const OUTSIDE_FILTERS = 'Outside your filters';
 const ORIGINS = { city: ' from the centre', areas: '', near: ' away' };
 
 function whereaboutsWords({ area, distanceKm }, { type, name }) {
@@ -17,20 +18,20 @@ function factTags({ hotel, programme }, mustHaves) {
   return programme ? [{ label: programme.name, tone: 'caution', icon: 'ribbon' }, ...lacks] : lacks;
 }
 
-const ABSENCES = {
-  offTerms: ['Outside your filters', 'No offer on your terms', 'Other rooms are on sale'],
-  awaited: ['Checking prices', 'No offer so far', 'More sources are still to answer'],
-  soldOut: ['Sold out', 'No room on your dates', 'Other dates may have one'],
-};
+const absence = (label, seller, sources) => ({
+  state: { label, tone: 'caution' },
+  price: { seller, sources },
+});
 
 function absenceWords({ hasRooms }, awaited) {
-  const [label, seller, sources] =
-    ABSENCES[hasRooms ? 'offTerms' : awaited ? 'awaited' : 'soldOut'];
-  return { state: { label, tone: 'caution' }, price: { seller, sources } };
+  if (hasRooms)
+    return absence(OUTSIDE_FILTERS, 'No offer on your terms', 'Other rooms are on sale');
+  if (awaited) return absence('Checking prices', 'No offer so far', 'More sources are to answer');
+  return absence('Sold out', 'No room on your dates', 'Other dates may have one');
 }
 
 function stateTag(offer, outsideFilters) {
-  if (outsideFilters) return { label: 'Outside your filters', tone: 'caution' };
+  if (outsideFilters) return { label: OUTSIDE_FILTERS, tone: 'caution' };
   if (offer.refundable) return { label: 'Free cancellation', tone: 'good' };
   return { label: 'Non-refundable', tone: 'soft' };
 }
@@ -38,12 +39,14 @@ function stateTag(offer, outsideFilters) {
 function offerWords({ offer, nightly, sourceCount }, outsideFilters) {
   const { dueAtHotel } = priceOf(offer);
   const isLowest = offer.shown && sourceCount > 1;
+  const counted = plural(sourceCount, 'source');
   const price = {
     total: formatTotal(offer),
     nightly: `total · ${offer.shown ? `${formatShare(nightly, offer)} a night` : 'not converted'}`,
     due: `incl. ${dueAtHotel ? `${formatShare(dueAtHotel, offer)} at the hotel` : 'taxes and fees'}`,
     seller: offer.source.name,
-    sources: `${isLowest ? 'Lowest of' : 'From'} ${plural(sourceCount, 'source')}`,
+    sources: `${isLowest ? 'Lowest of' : 'From'} ${counted}`,
+    sourceCount: counted,
     meal: MEAL_WORDS[offer.meal],
   };
   return { state: stateTag(offer, outsideFilters), price };
@@ -68,7 +71,7 @@ export function cardWords(row, { destination, mustHaves, awaited, outsideFilters
   const spoken = [
     hotel.name,
     match && `match score ${match.score}${match.matches ? ', matches you' : ''}`,
-    ...Object.values(price),
+    ...['total', 'nightly', 'due', 'seller', 'sources', 'meal'].map((line) => price[line]),
     ...[state, ...facts].map(({ label }) => label),
     hotel.stars && `${hotel.stars}-star hotel`,
     hotel.reviewScore && `guests rate it ${hotel.reviewScore.toFixed(1)}`,

@@ -13,14 +13,23 @@ export default function CardHeading({ hotel, whereabouts }) {
         </Text>
         <ReviewScore score={hotel.reviewScore} />
       </Row>
-      <Row wrap style={styles.whereabouts}>
+      <View style={styles.whereabouts}>
         <Stars stars={hotel.stars} />
         <Text testID="card-whereabouts" variant="caption" tone="soft">
           {whereabouts}
         </Text>
-      </Row>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ whereabouts: { gap: 2, columnGap: 6, marginTop: 2 } });
+const styles = StyleSheet.create({
+  whereabouts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    rowGap: 2,
+    marginTop: 2,
+  },
+});

@@ -1,8 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE } from '../../constants/theme';
+import { SPACE, TYPE } from '../../constants/theme';
 import { Text } from '../ui';
 
 const NARROWEST_FOR_COLUMNS = 300;
+const NARROWEST_FOR_LONG_TOTALS = 380;
+// In characters: a stay in rupiah runs to sixteen.
+const LONG_TOTAL = 9;
 
 // A line with nothing to say still takes its height.
 const Line = ({ children, ...text }) => (
@@ -14,19 +17,26 @@ const Line = ({ children, ...text }) => (
 /** A card's seller and price, in the same number of lines whatever they say. */
 export default function CardPrice({ price }) {
   const { width, fontScale } = useWindowDimensions();
-  const pair = width / fontScale >= NARROWEST_FOR_COLUMNS && styles.columns;
+  const room = width / fontScale;
+  const pair = room >= NARROWEST_FOR_COLUMNS && styles.columns;
+  const isCramped = price.total?.length > LONG_TOTAL && room < NARROWEST_FOR_LONG_TOTALS;
   return (
     <View>
       <View style={pair}>
         <Line testID="card-seller" variant="smallStrong" tone="text">
           {price.seller}
         </Line>
-        <Line testID="card-total" variant="title" tone="text" style={styles.amount}>
+        <Line
+          testID="card-total"
+          variant="title"
+          tone="text"
+          style={[styles.amount, isCramped && styles.smaller]}
+        >
           {price.total}
         </Line>
       </View>
       <View style={pair}>
-        <Line>{price.sources}</Line>
+        <Line>{isCramped ? price.sourceCount : price.sources}</Line>
         <Line style={styles.amount}>{price.nightly}</Line>
       </View>
       <View style={pair}>
@@ -45,4 +55,5 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
   },
   amount: { flexShrink: 0 },
+  smaller: { fontSize: TYPE.heading.fontSize },
 });

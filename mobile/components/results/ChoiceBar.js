@@ -9,7 +9,7 @@ import { Chip } from '../ui';
 import QuickFilters from './QuickFilters';
 
 /** The row of chips above the results: the order, the sheets, and the filters that are one tap. */
-export default function ChoiceBar({ onSheet }) {
+export default function ChoiceBar({ onSheet, children }) {
   const { sort, filters } = useFilterStore();
   const profile = useProfile();
   const filterCount = activeFilters(filters).length;
@@ -36,6 +36,7 @@ export default function ChoiceBar({ onSheet }) {
         <Chip icon="sparkles-outline" label="Tune" onPress={() => onSheet('tune')} />
       )}
       <QuickFilters />
+      {children}
     </ScrollView>
   );
 }

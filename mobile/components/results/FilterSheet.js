@@ -1,6 +1,6 @@
 import { AMENITIES } from '@roomwren/rules/amenities';
 import { NO_FILTERS } from '@roomwren/rules/filters';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AMENITY_LOOKS } from '../../constants/amenities';
 import { SPACE } from '../../constants/theme';
 import { changeFilters, useFilterStore } from '../../stores/filters';
@@ -14,9 +14,7 @@ const STAR_CLASSES = [1, 2, 3, 4, 5];
 
 const Chips = ({ title, children }) => (
   <Section title={title}>
-    <Row wrap style={styles.chips}>
-      {children}
-    </Row>
+    <View style={styles.chips}>{children}</View>
   </Section>
 );
 
@@ -90,4 +88,7 @@ export default function FilterSheet({ open, onClose, rows, currency }) {
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: 0, columnGap: SPACE.sm }, show: { flex: 1 } });
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  show: { flex: 1 },
+});

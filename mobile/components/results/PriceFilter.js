@@ -41,14 +41,10 @@ export default function PriceFilter({ rows, filters, currency }) {
   }
 
   return (
-    <Section
-      title={FILTER_LABELS.price}
-      action={
-        <Text testID="price-range" variant="smallStrong" style={styles.range}>
-          {rangeWords(min, max, format)}
-        </Text>
-      }
-    >
+    <Section title={FILTER_LABELS.price}>
+      <Text testID="price-range" variant="bodyStrong">
+        {rangeWords(min, max, format)}
+      </Text>
       <View>
         <View aria-hidden style={styles.bars}>
           {counts.map((count, bar) => (
@@ -75,7 +71,6 @@ export default function PriceFilter({ rows, filters, currency }) {
 }
 
 const styles = StyleSheet.create({
-  range: { flex: 1, textAlign: 'right' },
   bars: {
     height: TALLEST_BAR,
     flexDirection: 'row',

@@ -1,13 +1,12 @@
 import { stayParams } from '@roomwren/rules/searchLink';
 import { useRouter } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import useKeptResults from '../../hooks/useKeptResults';
 import useOnline from '../../hooks/useOnline';
 import useRows from '../../hooks/useRows';
 import useSearch from '../../hooks/useSearch';
 import useSearchAnnouncements from '../../hooks/useSearchAnnouncements';
-import { keepResults } from '../../stores/lastResults';
 import { Screen } from '../ui';
-import ChoiceBar from './ChoiceBar';
 import Hotels from './Hotels';
 import NoHotels from './NoHotels';
 import OfflineSearch from './OfflineSearch';
@@ -24,55 +23,53 @@ export default function Results({ request }) {
   const search = useSearch(request);
   const { status, error, results } = search;
   const rows = useRows(request, results?.listings);
-  const { shown, ranked, withRooms } = rows;
   const [view, setView] = useState('list');
   const [sheet, setSheet] = useState({ name: null, open: false });
+  const streaming = online && status === 'running';
+  const isStuck = rows.withRooms === 0 && (!online || error !== null);
+
+  useSearchAnnouncements(search, rows.shown.length);
+  useKeptResults(results, rows, streaming);
+
   const openSheet = (name) => setSheet({ name, open: true });
+  const changeStay = () => openSheet('stay');
   const openHotel = ({ id }) =>
     router.navigate({ pathname: '/hotel/[id]', params: { id, ...stayParams(request) } });
 
-  useSearchAnnouncements(search, shown.length);
-
-  useEffect(() => {
-    if (ranked.length > 0 && !results.savedOutOf) keepResults(results, [...shown, ...ranked]);
-  }, [results, shown, ranked]);
-
   function content() {
-    if (shown.length > 0) {
-      return <Hotels {...{ search, rows, view }} onOpen={openHotel} onSheet={openSheet} />;
+    if (isStuck && !online) return <OfflineSearch currency={request.currency} />;
+    if (isStuck) return <SearchProblem error={error} onChangeStay={changeStay} />;
+    if (rows.shown.length > 0) {
+      return (
+        <Hotels search={search} rows={rows} view={view} onOpen={openHotel} onSheet={openSheet} />
+      );
     }
-    if (status !== 'done' && withRooms === 0) return <WaitingCards />;
-    return <NoHotels search={search} rows={rows} onChangeStay={() => openSheet('stay')} />;
+    if (rows.withRooms === 0 && status !== 'done') return <WaitingCards />;
+    return <NoHotels search={search} rows={rows} onChangeStay={changeStay} />;
   }
 
-  function body() {
-    if (withRooms === 0 && !online) return <OfflineSearch currency={request.currency} />;
-    if (withRooms === 0 && error) {
-      return <SearchProblem error={error} onChangeStay={() => openSheet('stay')} />;
-    }
-    return (
-      <>
-        <ChoiceBar onSheet={openSheet} />
-        <SearchProgress search={search} rows={rows} onPress={() => openSheet('sources')} />
-        {content()}
-      </>
-    );
-  }
+  const header = (
+    <ResultsHeader
+      request={request}
+      destination={results?.destination}
+      bare={isStuck}
+      view={view}
+      onView={setView}
+      onSheet={openSheet}
+    />
+  );
 
   return (
-    <Screen
-      scroll={false}
-      header={
-        <ResultsHeader
-          request={request}
-          destination={results?.destination}
-          view={view}
-          onView={setView}
-          onChangeStay={() => openSheet('stay')}
+    <Screen scroll={false} header={header}>
+      {!isStuck && (
+        <SearchProgress
+          results={results}
+          rows={rows}
+          streaming={streaming}
+          onPress={() => openSheet('sources')}
         />
-      }
-    >
-      {body()}
+      )}
+      {content()}
       <ResultsSheets
         {...sheet}
         request={request}

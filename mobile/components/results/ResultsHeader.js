@@ -1,30 +1,47 @@
+import { useWindowDimensions } from 'react-native';
 import useShare from '../../hooks/useShare';
 import { formatDates } from '../../utils/dates';
 import { destinationWords, searchParams } from '../../utils/results';
 import { formatParty } from '../../utils/words';
-import { Header, IconButton, Segmented } from '../ui';
+import { Chip, Header, IconButton, Segmented } from '../ui';
+import ChoiceBar from './ChoiceBar';
 
 const VIEWS = [
   { value: 'list', label: 'List', icon: 'list' },
   { value: 'map', label: 'Map', icon: 'map-outline' },
 ];
 
-/** Where and when, which opens the dates; then Share, and the choice of list or map. */
-export default function ResultsHeader({ request, destination, view, onView, onChangeStay }) {
+// Any narrower and the title needs the room, so Share joins the chips.
+const NARROWEST_FOR_SHARE = 375;
+
+/**
+ * Where and when, which opens the dates. Unless it is `bare`, Share, the choice of list or map, and
+ * the chips follow.
+ */
+export default function ResultsHeader({ request, destination, bare, view, onView, onSheet }) {
   const { shareLink } = useShare();
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= NARROWEST_FOR_SHARE;
   const title = destination ? destinationWords(destination) : 'Hotels';
   const dates = formatDates(request);
-  const share = () =>
-    shareLink({ title: `${title}, ${dates}`, path: '/results', params: searchParams(request) });
+  const share = {
+    icon: 'share-outline',
+    label: 'Share',
+    onPress: () =>
+      shareLink({ title: `${title}, ${dates}`, path: '/results', params: searchParams(request) }),
+  };
 
   return (
-    <Header
-      title={title}
-      subtitle={`${dates} · ${formatParty(request)}`}
-      titleAction={{ label: 'Change dates or guests', onPress: onChangeStay }}
-    >
-      <IconButton icon="share-outline" label="Share this search" tone="soft" onPress={share} />
-      <Segmented label="View" options={VIEWS} value={view} onChange={onView} />
-    </Header>
+    <>
+      <Header
+        title={title}
+        subtitle={`${dates} · ${formatParty(request)}`}
+        titleAction={{ label: 'Change dates or guests', onPress: () => onSheet('stay') }}
+      >
+        {!bare && isRoomy && <IconButton tone="soft" {...share} />}
+        {!bare && <Segmented label="View" options={VIEWS} value={view} onChange={onView} />}
+      </Header>
+      {!bare && <ChoiceBar onSheet={onSheet}>{!isRoomy && <Chip {...share} />}</ChoiceBar>}
+    </>
   );
 }

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH } from '../../constants/theme';
-import useOnline from '../../hooks/useOnline';
 import { progressOf, unavailableWords } from '../../utils/results';
 import { formatCount, plural } from '../../utils/words';
 import { Icon, ProgressBar, Text, Touchable } from '../ui';
 
-function hotelsWords({ shown, withRooms }, searching) {
-  if (searching && withRooms === 0) return 'Looking for rooms…';
+function hotelsWords({ shown, withRooms }, savedOutOf, streaming) {
+  if (savedOutOf) return `${formatCount(shown.length)} saved of ${plural(savedOutOf, 'hotel')}`;
+  if (streaming && withRooms === 0) return 'Looking for rooms…';
   const share = shown.length < withRooms ? `${formatCount(shown.length)} of ` : '';
-  return `${share}${plural(withRooms, 'hotel')}${searching ? ' so far' : ''}`;
+  return `${share}${plural(withRooms, 'hotel')}${streaming ? ' so far' : ''}`;
 }
 
 function sourcesWords({ asked, done, unavailable }) {
@@ -17,16 +17,15 @@ function sourcesWords({ asked, done, unavailable }) {
 }
 
 /** The count of hotels and of sources over the progress bar. It is always one line high. */
-export default function SearchProgress({ search, rows, onPress }) {
-  const searching = useOnline() && search.status === 'running';
-  const progress = progressOf(search.results?.sources);
+export default function SearchProgress({ results, rows, streaming, onPress }) {
+  const progress = progressOf(results?.sources);
   const { asked, done, unavailable } = progress;
   const tone = unavailable > 0 && done === asked ? 'caution' : 'soft';
   return (
     <View style={styles.block}>
-      <Touchable testID="search-progress" disabled={!asked} onPress={onPress} style={styles.line}>
+      <Touchable testID="search-progress" onPress={asked ? onPress : undefined} style={styles.line}>
         <Text variant="caption" tone="soft" numberOfLines={1} style={styles.hotels}>
-          {hotelsWords(rows, searching)}
+          {hotelsWords(rows, results?.savedOutOf, streaming)}
         </Text>
         {asked > 0 && (
           <>
@@ -42,7 +41,7 @@ export default function SearchProgress({ search, rows, onPress }) {
           label="Sources that have answered"
           value={done}
           max={asked}
-          tone={searching ? 'warm' : 'edge'}
+          tone={streaming ? 'warm' : 'edge'}
         />
       </View>
     </View>

@@ -1,24 +1,14 @@
+import { offersFrom } from '@roomwren/rules/results';
 import { repeatSearch } from '../../stores/search';
 import { progressOf } from '../../utils/results';
 import { plural } from '../../utils/words';
 import { Button, List, ListRow, Sheet, Text } from '../ui';
 
 const FAILURES = {
-  timeout: 'it took too long to answer',
+  timeout: 'it took too long',
   unreachable: "we couldn't reach it",
-  refused: 'it turned the request down',
+  refused: 'it sent an error',
 };
-
-/** The number of hotels that each source has priced, by source id. */
-function countHotels(listings) {
-  const counts = {};
-  for (const { offers } of listings.values()) {
-    for (const id of new Set(offers.map(({ source }) => source.id))) {
-      counts[id] = (counts[id] ?? 0) + 1;
-    }
-  }
-  return counts;
-}
 
 function fateOf({ status, reason, tookMs }, hotelCount, searching) {
   if (status === 'unavailable') {
@@ -33,7 +23,8 @@ function fateOf({ status, reason, tookMs }, hotelCount, searching) {
 }
 
 function Fates({ search: { status, results } }) {
-  const hotelCounts = countHotels(results.listings);
+  const listings = [...results.listings.values()];
+  const countHotels = ({ id }) => listings.filter((listing) => offersFrom(listing, id)).length;
   const failedFirst = [...results.sources].sort(
     (a, b) => (b.status === 'unavailable') - (a.status === 'unavailable'),
   );
@@ -45,7 +36,7 @@ function Fates({ search: { status, results } }) {
           accessible
           testID={`source-${source.id}`}
           label={source.name}
-          {...fateOf(source, hotelCounts[source.id], status === 'running')}
+          {...fateOf(source, countHotels(source), status === 'running')}
         />
       ))}
     </List>

@@ -15,7 +15,7 @@ export const progressLine = (page) => page.getByTestId('search-progress');
 /** Waits until every source has answered or been given up on. */
 export const searchComplete = (page) =>
   progressLine(page)
-    .filter({ hasNotText: /so far|Looking/ })
+    .filter({ hasNotText: /so far|Looking|saved/ })
     .waitFor();
 
 export const cardOf = (page, hotelId) => page.getByTestId(`hotel-card-${hotelId}`);

@@ -1,6 +1,6 @@
 import { LIMITS } from './limits.js';
 import { matchScore } from './match.js';
-import { lowestOffer, meetsTerms, nightlyOf } from './offers.js';
+import { compareOffers, lowestOffer, nightlyOf } from './offers.js';
 import { hasAnswers } from './profile.js';
 
 /** @typedef {import('./offers.js').Offer} Offer */
@@ -9,7 +9,7 @@ import { hasAnswers } from './profile.js';
  * A hotel in a search, with what the sources have offered for it so far.
  * @typedef {object} Listing
  * @property {object} hotel
- * @property {Offer[]} offers
+ * @property {Offer[][]} bySource The offers of each source that has any.
  * @property {Record<string, number>} fullAt When each source last gave a full answer for it.
  */
 
@@ -27,6 +27,8 @@ import { hasAnswers } from './profile.js';
  * @property {{ id: string, name: string } | null} programme Only ever one of the traveller's.
  */
 
+const sourceOf = (offers) => offers[0].source.id;
+
 /**
  * The hotels of a search that has just begun. Where it repeats an `earlier` one, each source's
  * old offers stand until that source answers again.
@@ -38,14 +40,24 @@ export function listHotels({ hotels, sources }, earlier) {
   const asked = new Set(sources.map(({ id }) => id));
   return new Map(
     hotels.map((hotel) => {
-      const { offers = [], fullAt = {} } = earlier?.get(hotel.id) ?? {};
-      const standing = offers.filter(({ source }) => asked.has(source.id));
-      return [hotel.id, { hotel, offers: standing, fullAt }];
+      const { bySource = [], fullAt = {} } = earlier?.get(hotel.id) ?? {};
+      const standing = bySource.filter((offers) => asked.has(sourceOf(offers)));
+      return [hotel.id, { hotel, bySource: standing, fullAt }];
     }),
   );
 }
 
-const apartFrom = (sourceId, offers) => offers.filter(({ source }) => source.id !== sourceId);
+/** @returns {Offer[] | undefined} What one source offers for a hotel, if anything. */
+export const offersFrom = ({ bySource }, sourceId) =>
+  bySource.find((offers) => sourceOf(offers) === sourceId);
+
+function withOffers(listing, sourceId, offers) {
+  const earlier = offersFrom(listing, sourceId);
+  if (!earlier && !offers?.length) return listing;
+  const bySource = listing.bySource.filter((others) => others !== earlier);
+  if (offers?.length) bySource.push(offers);
+  return { hotel: listing.hotel, bySource, fullAt: listing.fullAt };
+}
 
 /**
  * Takes one source's answer for the whole list. Hotels that it leaves alone keep their identity.
@@ -63,12 +75,10 @@ export function withListAnswer(listings, { sourceId, offers }, now) {
 
   // A slow or reused answer must not undo what a hotel's page has learnt since it was asked for.
   const askedAt = (offers[0]?.fetchedAt ?? now) - LIMITS.sourceTimeoutMs;
-  const merged = new Map(listings);
-  listings.forEach(({ hotel, offers: known, fullAt }, id) => {
-    if (fullAt[sourceId] >= askedAt) return;
-    const others = apartFrom(sourceId, known);
-    if (!byHotel.has(id) && others.length === known.length) return;
-    merged.set(id, { hotel, offers: others.concat(byHotel.get(id) ?? []), fullAt });
+  const merged = new Map();
+  listings.forEach((listing, id) => {
+    const isOutdated = listing.fullAt[sourceId] >= askedAt;
+    merged.set(id, isOutdated ? listing : withOffers(listing, sourceId, byHotel.get(id)));
   });
   return merged;
 }
@@ -85,8 +95,7 @@ export function withFullAnswer(listings, { hotelId, sourceId, offers }, now) {
   const listing = listings.get(hotelId);
   if (!listing) return listings;
   return new Map(listings).set(hotelId, {
-    hotel: listing.hotel,
-    offers: apartFrom(sourceId, listing.offers).concat(offers),
+    ...withOffers(listing, sourceId, offers),
     fullAt: { ...listing.fullAt, [sourceId]: now },
   });
 }
@@ -117,11 +126,17 @@ export function matchHotel({ amenities, chainCode, distanceKm }, nightly, profil
 export function rowMaker({ stay, terms, profile, programmes }) {
   const made = new Map();
 
-  function rowOf({ hotel, offers }, last) {
-    const onTerms = offers.filter((offer) => meetsTerms(offer, terms));
-    const offer = lowestOffer(onTerms);
-    const sourceCount = new Set(onTerms.map(({ source }) => source.id)).size;
-    const hasRooms = offers.length > 0;
+  function rowOf({ hotel, bySource }, last) {
+    let offer = null;
+    let sourceCount = 0;
+    for (const offers of bySource) {
+      const lowest = lowestOffer(offers, terms);
+      if (!lowest) continue;
+      sourceCount += 1;
+      if (!offer || compareOffers(lowest, offer) < 0) offer = lowest;
+    }
+
+    const hasRooms = bySource.length > 0;
     if (last?.hotel === hotel && last.offer === offer && last.hasRooms === hasRooms) {
       return last.sourceCount === sourceCount ? last : { ...last, sourceCount };
     }
