@@ -47,16 +47,22 @@ export default function RangeSlider({ labels, stops, end, describe, onMove }) {
     onMove(handle, stop);
   }
 
-  function step(handle, name, event) {
-    if (!(name in STEPS)) return;
+  const step = (handle, name) => move(handle, stops[handle] + STEPS[name]);
+  function pressKey(handle, event) {
+    if (!(event.key in STEPS)) return;
     event.preventDefault();
-    move(handle, stops[handle] + STEPS[name]);
+    step(handle, event.key);
   }
 
   const grab = (touch) => dragged.set(Number(stopAt(touch) > (low + high) / 2));
   const follow = (touch) => move(dragged.get(), stopAt(touch));
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-SLOP, SLOP]).onBegin(grab).onUpdate(follow),
+    Gesture.Pan()
+      .withTestId('range-drag')
+      .runOnJS(true)
+      .activeOffsetX([-SLOP, SLOP])
+      .onBegin(grab)
+      .onUpdate(follow),
     Gesture.Tap().runOnJS(true).onEnd(follow),
   );
 
@@ -80,8 +86,8 @@ export default function RangeSlider({ labels, stops, end, describe, onMove }) {
                 aria-valuenow={stop}
                 aria-valuetext={describe(stop)}
                 accessibilityActions={SWIPES}
-                onAccessibilityAction={(event) => step(handle, event.nativeEvent.actionName, event)}
-                onKeyDown={(event) => step(handle, event.key, event)}
+                onAccessibilityAction={(event) => step(handle, event.nativeEvent.actionName)}
+                onKeyDown={(event) => pressKey(handle, event)}
                 style={[styles.handle, { left: along(stop) }]}
               >
                 <View style={styles.knob} />

@@ -1,6 +1,27 @@
 import { stayParams, whereParams } from '@roomwren/rules/searchLink';
+import { clearSteering, steer } from '../../support/sellers.js';
+import { sql } from '../../support/stack.js';
+import { stayIn } from '../../support/stays.js';
+import { expect } from './test.js';
 
 export const PARIS = { destinationIds: ['city-2988507'] };
+export const ZERMATT = { destinationIds: ['city-2657928'] };
+
+/** Forty hotels near a city's centre, the nearest first. */
+export const hotelsIn = ({ destinationIds }) =>
+  sql(
+    `select hotel.id::text, hotel.name from hotels hotel join destinations city on city.id = hotel.city_id
+     where city.id = $1 order by point(hotel.lat, hotel.lon) <-> point(city.lat, city.lon) limit 40`,
+    destinationIds,
+  );
+
+/** A stay `daysAhead` for which every seller answers at once, steered by `rule` and nothing else. */
+export async function quickStay(daysAhead, rule) {
+  const stay = stayIn(daysAhead);
+  await clearSteering({ checkIn: stay.checkIn });
+  await steer('*', { checkIn: stay.checkIn, delayMs: 0, ...rule });
+  return stay;
+}
 
 /** The address of the results for a place and a stay. */
 export const resultsPath = (where, stay) =>
@@ -44,3 +65,7 @@ export const readCards = (page) =>
       })
       .sort((a, b) => a.top - b.top),
   );
+
+/** Waits until the list begins with cards that have these fields of {@link readCards}. */
+export const expectCards = (page, cards) =>
+  expect.poll(async () => (await readCards(page)).slice(0, cards.length)).toMatchObject(cards);

@@ -1,6 +1,6 @@
 import { LIMITS } from './limits.js';
 import { matchScore } from './match.js';
-import { compareOffers, lowestOffer, nightlyOf } from './offers.js';
+import { lowestOffer, nightlyOf } from './offers.js';
 import { hasAnswers } from './profile.js';
 
 /** @typedef {import('./offers.js').Offer} Offer */
@@ -10,6 +10,7 @@ import { hasAnswers } from './profile.js';
  * @typedef {object} Listing
  * @property {object} hotel
  * @property {Offer[][]} bySource The offers of each source that has any.
+ * @property {Offer | null} lowest On any terms. Kept, so that ranking need not read every offer.
  * @property {Record<string, number>} fullAt When each source last gave a full answer for it.
  */
 
@@ -42,7 +43,10 @@ export function listHotels({ hotels, sources }, earlier) {
     hotels.map((hotel) => {
       const { bySource = [], fullAt = {} } = earlier?.get(hotel.id) ?? {};
       const standing = bySource.filter((offers) => asked.has(sourceOf(offers)));
-      return [hotel.id, { hotel, bySource: standing, fullAt }];
+      return [
+        hotel.id,
+        { hotel, bySource: standing, lowest: lowestOffer(standing.flat()), fullAt },
+      ];
     }),
   );
 }
@@ -56,7 +60,8 @@ function withOffers(listing, sourceId, offers) {
   if (!earlier && !offers?.length) return listing;
   const bySource = listing.bySource.filter((others) => others !== earlier);
   if (offers?.length) bySource.push(offers);
-  return { hotel: listing.hotel, bySource, fullAt: listing.fullAt };
+  const rivals = earlier || !listing.lowest ? bySource.flat() : [listing.lowest, ...offers];
+  return { hotel: listing.hotel, bySource, lowest: lowestOffer(rivals), fullAt: listing.fullAt };
 }
 
 /**
@@ -124,19 +129,15 @@ export function matchHotel({ amenities, chainCode, distanceKm }, nightly, profil
  * @returns {(listing: Listing) => Row}
  */
 export function rowMaker({ stay, terms, profile, programmes }) {
+  const hasTerms = Object.values(terms).some(Boolean);
   const made = new Map();
 
-  function rowOf({ hotel, bySource }, last) {
-    let offer = null;
-    let sourceCount = 0;
-    for (const offers of bySource) {
-      const lowest = lowestOffer(offers, terms);
-      if (!lowest) continue;
-      sourceCount += 1;
-      if (!offer || compareOffers(lowest, offer) < 0) offer = lowest;
-    }
-
-    const hasRooms = bySource.length > 0;
+  function rowOf({ hotel, bySource, lowest }, last) {
+    const onTerms =
+      hasTerms && bySource.map((offers) => lowestOffer(offers, terms)).filter(Boolean);
+    const offer = hasTerms ? lowestOffer(onTerms) : lowest;
+    const sourceCount = (hasTerms ? onTerms : bySource).length;
+    const hasRooms = lowest !== null;
     if (last?.hotel === hotel && last.offer === offer && last.hasRooms === hasRooms) {
       return last.sourceCount === sourceCount ? last : { ...last, sourceCount };
     }
