@@ -1,6 +1,7 @@
 import { chargeOf, isCancellable } from '@roomwren/rules/booking';
 import { formatMoney } from './money';
 
+const SHORT_PAY_CHARS = 12;
 const NOT_CHARGED = 'You have not been charged.';
 
 /**
@@ -37,8 +38,12 @@ export const setbackOf = ({ code, message }) => ({
 });
 
 /** The last button before the card: the amount, and a warning where it cannot be had back. */
-export const payWords = (offer, now, verb = 'Pay') =>
-  `${verb} ${formatMoney(chargeOf(offer), offer.currency)}${isCancellable(offer, now) ? '' : ' · non-refundable'}`;
+export function payWords(offer, now, verb = 'Pay') {
+  const words = `${verb} ${formatMoney(chargeOf(offer), offer.currency)}`;
+  if (isCancellable(offer, now)) return words;
+  // Left to wrap by itself, the warning would break at its hyphen.
+  return [words, 'non-refundable'].join(words.length > SHORT_PAY_CHARS ? '\n' : ' · ');
+}
 
 function refundWords({ settled, needsSupport, amount, currency }) {
   const sum = formatMoney(amount, currency);

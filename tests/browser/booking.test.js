@@ -10,6 +10,7 @@ import {
   bookingsOf,
   button,
   cardSheet,
+  cardSheetInView,
   confirmation,
   field,
   giveCard,
@@ -197,6 +198,7 @@ test('a non-refundable yen offer is booked by keyboard alone, with pop-ups block
   await tabTo(field(page, 'Last name'), '田中');
   await tabTo(field(page, 'Phone'), '0081 90-1234-5678');
   await tabTo(pay, '\n');
+  await cardSheetInView(page);
   await tabTo(field(cardSheet(page), 'Card number'), TEST_CARDS.approved.number);
   await tabTo(field(cardSheet(page), 'Expiry'), '1249');
   await tabTo(field(cardSheet(page), 'Security code'), '123\n');

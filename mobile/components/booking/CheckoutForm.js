@@ -18,7 +18,7 @@ import Terms from './Terms';
 /** The stay, its price and its terms, and then the guest form. */
 export default function CheckoutForm({ header, draft }) {
   const now = useNow();
-  const { submit, ...fields } = useGuestForm(draft);
+  const { scrollRef, submit, ...fields } = useGuestForm(draft);
   const { currency } = useProfile();
   const exchangeRates = useReferenceStore((state) => state.exchangeRates);
   const change = useCheckoutStore((state) => state.change);
@@ -32,7 +32,11 @@ export default function CheckoutForm({ header, draft }) {
   });
 
   return (
-    <Screen header={header} footer={<PayFooter draft={draft} now={now} onPay={submit} />}>
+    <Screen
+      scrollRef={scrollRef}
+      header={header}
+      footer={<PayFooter draft={draft} now={now} onPay={submit} />}
+    >
       {earlier && (
         <Notice
           tone="caution"

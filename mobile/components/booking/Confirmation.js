@@ -11,6 +11,7 @@ import { Button, Icon, Rise, Screen, Text } from '../ui';
 export default function Confirmation({ booking }) {
   const router = useRouter();
   const now = useNow();
+  const { city } = booking.hotel;
   useEffect(() => {
     feelSuccess();
     announce('Your booking is confirmed.');
@@ -23,8 +24,8 @@ export default function Confirmation({ booking }) {
           <Icon name="checkmark" size={42} tone="deepest" />
         </View>
         <Text variant="display" level={1} centred>
-          {"You're going to "}
-          <Text tone="warm">{booking.hotel.city ?? booking.hotel.name}</Text>
+          {city ? "You're going to " : 'Your room is '}
+          <Text tone="warm">{city ?? 'booked'}</Text>
         </Text>
         <Text variant="small" tone="soft" centred>
           This booking is in Trips, even offline.

@@ -6,30 +6,27 @@ import { Icon, List, ListRow, Section } from '../ui';
 export default function Contacts({ booking: { hotel, seller } }) {
   const { copyText } = useShare();
   // A device with no dialler or mail app still gets the text.
-  const reach = (scheme, text) => () =>
-    openURL(`${scheme}:${encodeURI(text.replace(/\s/g, ''))}`).catch(() => copyText(text));
+  const reach = (scheme, text) => ({
+    hint: text,
+    onPress: () =>
+      openURL(`${scheme}:${encodeURI(text.replace(/\s/g, ''))}`).catch(() => copyText(text)),
+  });
   const rows = [
-    {
+    hotel.address && {
       icon: 'location',
       tone: 'warm',
       label: hotel.address,
-      hint: [hotel.name, hotel.city].filter(Boolean).join(', '),
+      hint: hotel.city,
       trailing: <Icon name="copy-outline" size={18} tone="soft" />,
       onPress: () => copyText(hotel.address, 'Address copied'),
     },
-    {
-      icon: 'call',
-      label: seller.phone,
-      hint: `Call ${seller.name}`,
-      onPress: reach('tel', seller.phone),
-    },
-    {
+    seller.phone && { icon: 'call', label: `Call ${seller.name}`, ...reach('tel', seller.phone) },
+    seller.email && {
       icon: 'mail',
-      label: seller.email,
-      hint: `Write to ${seller.name}`,
-      onPress: reach('mailto', seller.email),
+      label: `Write to ${seller.name}`,
+      ...reach('mailto', seller.email),
     },
-  ].filter(({ label }) => label);
+  ].filter(Boolean);
 
   if (rows.length === 0) return null;
   return (

@@ -10,7 +10,7 @@ export default function HandoffCard({ handoff: { hotel, stay, offer, seller } })
     <Card testID="handoff" onPress={() => showSellerPage(offer)}>
       <HotelLine
         hotel={hotel}
-        caption={`${datesWithYear(stay)} · seen at ${formatTotal(offer)}`}
+        caption={`${datesWithYear(stay)}\nSeen at ${formatTotal(offer)}`}
         trailing={<Icon name="open-outline" size={18} />}
       >
         <Row>

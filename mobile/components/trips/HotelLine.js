@@ -8,9 +8,7 @@ export default function HotelLine({ hotel, caption, trailing, children }) {
     <Row gap="md">
       <Photo uri={hotel.photoUrl} style={styles.photo} />
       <Column fill style={styles.words}>
-        <Text variant="heading" numberOfLines={2}>
-          {hotel.name}
-        </Text>
+        <Text variant="heading">{hotel.name}</Text>
         {caption ? (
           <Text variant="caption" tone="soft">
             {caption}

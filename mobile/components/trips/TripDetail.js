@@ -1,9 +1,11 @@
 import { isCancellable } from '@roomwren/rules/booking';
+import { useRouter } from 'expo-router';
 import { DEVICE } from '../../constants/device';
 import useNow from '../../hooks/useNow';
 import { standingOf } from '../../utils/bookingWords';
 import { formatInstant } from '../../utils/dates';
 import { MEAL_WORDS } from '../../utils/offers';
+import { offersRoute } from '../../utils/trips';
 import PriceBreakdown from '../hotel/PriceBreakdown';
 import { Card, Notice, Section } from '../ui';
 import CancelBooking from './CancelBooking';
@@ -12,12 +14,19 @@ import Figure from './Figure';
 import Ticket from './Ticket';
 
 export default function TripDetail({ booking }) {
+  const router = useRouter();
   const now = useNow();
   const { offer, stay, guestName, specialRequest, createdAt } = booking;
   const { tone, message } = standingOf(booking);
+  const tryAgain = booking.status === 'failed' && {
+    title: 'See offers',
+    onPress: () => router.push(offersRoute(booking)),
+  };
   return (
     <>
-      {message && <Notice tone={tone === 'good' ? 'bad' : tone} message={message} />}
+      {message && (
+        <Notice tone={tone === 'good' ? 'bad' : tone} message={message} action={tryAgain} />
+      )}
       <Ticket booking={booking} now={now} />
       <Contacts booking={booking} />
       <Section title="Details">

@@ -4,13 +4,17 @@ import { newAccount } from '../../support/accounts.js';
 import { GUEST, recordsOf } from '../../support/sales.js';
 import { sql } from '../../support/stack.js';
 import { signIn } from './account.js';
-import { startWithProfile } from './test.js';
+import { expect, startWithProfile } from './test.js';
 
 export const button = (page, name) => page.getByRole('button', { name });
 export const heading = (page, name) => page.getByRole('heading', { name });
 export const field = (page, name) => page.getByRole('textbox', { name });
 export const confirmation = (page) => heading(page, "You're going to Paris");
-export const cardSheet = (page) => page.frameLocator('iframe[title="Secure card form"]');
+export const cardSheet = (page) => page.getByTitle('Secure card form').contentFrame();
+
+/** Waits until the card sheet has finished sliding in. */
+export const cardSheetInView = (page) =>
+  expect(cardSheet(page).owner()).toBeInViewport({ ratio: 1 });
 
 /** Opens the hotel page of a sale from `offerOnly`. */
 export async function openSale(page, { hotel, stay }, answers) {
@@ -33,6 +37,7 @@ export async function reachPayment(page) {
 /** Types one of the test cards into the open sheet, and submits it. */
 export async function giveCard(page, kind = 'approved') {
   const sheet = cardSheet(page);
+  await cardSheetInView(page);
   await field(sheet, 'Card number').fill(TEST_CARDS[kind].number);
   await field(sheet, 'Expiry').fill('12/49');
   await field(sheet, 'Security code').fill('123');

@@ -43,7 +43,11 @@ export async function settleBookings(ports) {
   const lastStart = Date.now() + SETTLE.startWithinMs;
   let attempted = 0;
   const work = async () => {
-    while (attempted < due.length && Date.now() < lastStart) await advance(ports, due[attempted++]);
+    while (attempted < due.length && Date.now() < lastStart) {
+      const id = due[attempted++];
+      // One booking that cannot be stored must not hold up the rest.
+      await advance(ports, id).catch((error) => ports.onSilence({ id, step: 'settle' }, error));
+    }
   };
   await Promise.all(Array.from({ length: SETTLE.atOnce }, work));
   return { attempted };
