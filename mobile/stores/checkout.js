@@ -94,10 +94,7 @@ function send(request) {
 
 /** Takes a quote as the price that the traveller has seen and, given the form's details, pays it. */
 export async function acceptQuote({ quote, details }) {
-  setState(({ draft }) => ({
-    draft: { ...draft, offer: quote.offer },
-    change: null,
-  }));
+  setState(({ draft }) => ({ draft: { ...draft, offer: quote.offer }, change: null }));
   if (!details) return;
   const attempt = {
     ...details,

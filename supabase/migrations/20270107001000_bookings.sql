@@ -9,6 +9,7 @@ create table public.quotes (
   offer jsonb not null,
   -- What the seller needs to find this price again: { token, hotelId, partnerId, stay }.
   seller_rate jsonb not null,
+  created_at timestamptz not null default now(),
   expires_at timestamptz not null
 );
 create index on public.quotes (user_id, rate_id);

@@ -40,7 +40,7 @@ language sql stable set search_path = '' as $$
 $$;
 
 -- Returns { id } of the booking that this request made, now or before; or { blockedBy }, the id
--- of an attempt at the same nights whose outcome is still unknown.
+-- of an attempt at the same nights whose outcome the traveller could not know at this quote.
 create function public.open_booking(caller jsonb, request jsonb) returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -73,7 +73,8 @@ begin
   update public.bookings set sheet_closed = true
   where id = (
     select id from public.bookings
-    where user_id = owner and hotel_id = quote.hotel_id and status = 'pending'
+    where user_id = owner and hotel_id = quote.hotel_id
+      and (status = 'pending' or (step = 'booked' and step_since > quote.created_at))
       and private.stay_range(stay) && private.stay_range(quote.seller_rate -> 'stay')
     limit 1)
   returning * into booking;

@@ -82,11 +82,13 @@ test('a seller that books and goes silent is asked what happened, and never book
 
   const booking = await me.checkOut(sale);
   assert.deepEqual([booking.status, booking.confirmationCode], ['pending', null]);
-  await assert.rejects(me.giveCard(sale), { status: 409, code: 'booking_in_progress' });
+  const secondTry = bookRequest(await me.recheck(sale.rateId));
+  await assert.rejects(me.book(secondTry), { status: 409, code: 'booking_in_progress' });
   await settleAfter(29, booking);
   assert.equal((await recordsOf(booking)).status, 'pending');
 
   assert.equal((await me.resume(booking)).status, 'confirmed');
+  await assert.rejects(me.book(secondTry), { code: 'booking_in_progress' });
   assert.deepEqual(await recordsOf(booking), BOOKED_ONCE);
 });
 

@@ -59,7 +59,7 @@ async function travel({ id: authUid }, number) {
   };
   const token = JSON.stringify({
     refusal: odds(0.12) && pick(['sold_out', 'price_changed', 'other']),
-    keepsRoom: odds(0.12),
+    keepsRoom: odds(0.2),
     lags: odds(0.3),
   });
   const mine = () =>
@@ -111,7 +111,7 @@ function assertSettled(booking, payments) {
   const { id, status, offer, needs_support: flag } = booking;
   const reservation = world.reservations.get(id);
   const entries = payments.flatMap((payment) => payment.entries).join(' ');
-  const seen = `${JSON.stringify({ booking, reservation, payments }, null, 2)}`;
+  const seen = JSON.stringify({ booking, reservation, payments }, null, 2);
 
   assert.ok(booking.due_at === null && payments.length <= 1, seen);
   for (const { amount, currency } of payments) {

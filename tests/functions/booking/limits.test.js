@@ -10,8 +10,8 @@ import { call, sql } from '../../support/stack.js';
 const account = await newAccount();
 const me = bookingCalls(account.client);
 const sale = await searchedOffer(164);
-const quote = await me.recheck(sale.rateId);
 const booking = await me.checkOut(sale);
+const quote = await me.recheck(sale.rateId);
 after(() => removeAccounts(account));
 
 async function attemptAndGiveUp(changes) {
