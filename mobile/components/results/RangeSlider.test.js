@@ -39,16 +39,11 @@ test("a screen reader's swipes move a handle a stop at a time, never onto the ot
 
 test('a drag keeps the handle that it began nearest to', async () => {
   const onMove = showSlider([2, 8]);
-  const at = (stop, state) => ({ state, x: TOUCH / 2 + stop * STOP_LENGTH });
+  const at = (stop, state = State.ACTIVE) => ({ state, x: TOUCH / 2 + stop * STOP_LENGTH });
   fireEvent(handle('To'), 'layout', { nativeEvent: { layout: { width: 10 * STOP_LENGTH } } });
   // The detector takes up new callbacks after the render.
   await act(() => new Promise(setImmediate));
-  fireGestureHandler(getByGestureTestId('range-drag'), [
-    at(7, State.BEGAN),
-    at(7, State.ACTIVE),
-    at(6),
-    at(0),
-  ]);
+  fireGestureHandler(getByGestureTestId('range-drag'), [at(7, State.BEGAN), at(7), at(6), at(0)]);
   expect(onMove.mock.calls).toEqual([
     [1, 6],
     [1, 3],
