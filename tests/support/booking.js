@@ -47,12 +47,14 @@ export function bookingCalls(client) {
   return calls;
 }
 
-/** Lets time pass for some bookings, by moving their stored instants back. */
+/** Lets time pass for some bookings and their owners' quotes, by moving stored instants back. */
 export const passMinutes = (minutes, bookings) =>
   sql(
-    `update bookings set step_since = step_since - $2::interval, due_at = due_at - $2::interval,
-       pay_by = pay_by - $2::interval, lease_until = lease_until - $2::interval
-     where id = any ($1)`,
+    `with moved as (
+       update bookings set step_since = step_since - $2::interval, due_at = due_at - $2::interval,
+         pay_by = pay_by - $2::interval, lease_until = lease_until - $2::interval
+       where id = any ($1) returning user_id)
+     update quotes set created_at = created_at - $2::interval where user_id in (table moved)`,
     [bookings.map(({ id }) => id), `${minutes} minutes`],
   );
 
