@@ -1,6 +1,5 @@
 import { stayParams, whereParams } from '@roomwren/rules/searchLink';
-import { AMENITY_LOOKS } from '../constants/amenities';
-import { formatDistance, plural } from './words';
+import { plural } from './words';
 
 /** How each order is offered. `riser` names a hotel that is waiting to move up in it. */
 export const SORT_LOOKS = {
@@ -34,15 +33,6 @@ export function destinationWords({ name, areas }) {
   if (areas.length === 0) return name ?? 'Near me';
   return `${name} · ${areas.length === 1 ? areas[0].name : plural(areas.length, 'area')}`;
 }
-
-/** "Le Marais · 0.6 km from the centre": where a hotel is, and what its distance is measured to. */
-export function whereaboutsWords({ area, distanceKm }, { type, name }) {
-  const origin = { city: ' from the centre', areas: '', near: ' away' }[type] ?? ` from ${name}`;
-  return [area, formatDistance(distanceKm) + origin].filter(Boolean).join(' · ');
-}
-
-/** "No gym" */
-export const lackWords = (amenity) => `No ${AMENITY_LOOKS[amenity].word}`;
 
 /** How many sources were asked, how many are done with, and how many of those gave no prices. */
 export const progressOf = (sources = []) => ({

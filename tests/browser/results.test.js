@@ -119,7 +119,8 @@ test('acceptance check 6: a member hotel in budget matches, above an equal non-m
     await searchComplete(page);
     let searches = 0;
     page.on('request', (request) => (searches += Number(request.url().includes('/search'))));
-    await page.getByRole('button', { name: 'Tune', exact: true }).click();
+    await expect(page.getByText(/adds 1 match/)).toBeVisible();
+    await press(page, 'Tune your matches');
     await press(page, 'Gym', 'checkbox');
     await press(page, 'Done');
     await expect(cardOf(page, other.id)).toContainText(/Matches you.*80/);

@@ -102,6 +102,9 @@ test('Back returns to the same spot, where a hotel that sold out stays and says 
   await page.goBack();
   await expect(card).toContainText('Sold out');
   expect(await onScreen()).toEqual(before);
+
+  await page.getByRole('button', { name: 'Update the list' }).click();
+  await expectCards(page, [first]);
 });
 
 test('the background pauses a search', async ({ page }) => {

@@ -8,7 +8,7 @@ import { SORT_LOOKS } from '../../utils/results';
 import { Chip } from '../ui';
 import QuickFilters from './QuickFilters';
 
-/** The row of chips above the results: the order, the sheets, and the filters that are one tap. */
+/** The row of chips above the results: the order, the sheets, the one-tap filters, then `children`. */
 export default function ChoiceBar({ onSheet, children }) {
   const { sort, filters } = useFilterStore();
   const profile = useProfile();

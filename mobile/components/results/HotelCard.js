@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { cardWords } from '../../utils/cardWords';
 import ScoreRing from '../match/ScoreRing';
-import { Card, Column, Divider, Photo, Tag } from '../ui';
+import { Card, Column, Divider, Photo, Row, Tag } from '../ui';
 import CardHeading from './CardHeading';
 import CardPrice from './CardPrice';
 import CardTags from './CardTags';
@@ -20,10 +20,12 @@ function HotelCard({ row, onOpen, ...setting }) {
   return (
     <Card flush testID={`hotel-card-${hotel.id}`} aria-label={spoken} onPress={() => onOpen(hotel)}>
       <Photo uri={hotel.photoUrl} style={[styles.photo, !offer && styles.faded]}>
-        {match?.matches && (
-          <Tag solid tone="good" icon="sparkles" label="Matches you" style={styles.badge} />
+        {match && (
+          <Row top wrap gap="xs" style={styles.match}>
+            {match.matches && <Tag solid tone="good" icon="sparkles" label="Matches you" />}
+            <ScoreRing match={match} style={styles.score} />
+          </Row>
         )}
-        {match && <ScoreRing match={match} style={styles.score} />}
       </Photo>
       <Column gap="sm" style={styles.body}>
         <CardHeading hotel={hotel} whereabouts={whereabouts} />
@@ -40,7 +42,7 @@ export default memo(HotelCard);
 const styles = StyleSheet.create({
   photo: { height: PHOTO_HEIGHT },
   faded: { opacity: 0.45 },
-  badge: { position: 'absolute', top: 10, left: 10 },
-  score: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  match: { position: 'absolute', top: 10, left: 10, right: 10 },
+  score: { marginLeft: 'auto' },
   body: { paddingHorizontal: SPACE.card, paddingVertical: SPACE.md },
 });

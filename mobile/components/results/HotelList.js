@@ -35,7 +35,8 @@ export default function HotelList({ results, rows, searching, card, onTune }) {
   const { destination } = results;
   const { shown, tunable, passes, rowOf } = rows;
   const frame = useRef(null);
-  const list = useRef(null);
+  // Each new order gets a new list, which starts at the top with no stale measurements.
+  const [edition, setEdition] = useState(0);
   const { bottom } = useSafeAreaInsets();
   const { order, isHeld, risers, hold, catchUp } = useHeldOrder(idsOf(shown, destination));
 
@@ -47,7 +48,7 @@ export default function HotelList({ results, rows, searching, card, onTune }) {
   function applyNewOrder() {
     catchUp();
     setHintRows(settled);
-    list.current.scrollToTop();
+    setEdition(edition + 1);
     // The pill is about to go, and would take the keyboard's focus with it.
     frame.current.focus();
   }
@@ -71,7 +72,7 @@ export default function HotelList({ results, rows, searching, card, onTune }) {
     <View ref={frame} tabIndex={-1} onTouchStart={hold} onFocus={hold} style={styles.frame}>
       {risers !== null && <NewOrderPill risers={risers} onPress={applyNewOrder} />}
       <RecyclingList
-        ref={list}
+        key={edition}
         testID="hotel-list"
         data={[...cards.slice(0, CARDS_ABOVE_HINT), HINT, ...cards.slice(CARDS_ABOVE_HINT)]}
         keyExtractor={placeOf}

@@ -11,8 +11,8 @@ const VIEWS = [
   { value: 'map', label: 'Map', icon: 'map-outline' },
 ];
 
-// Any narrower and the title needs the room, so Share joins the chips.
-const NARROWEST_FOR_SHARE = 375;
+// Any narrower and the title needs the room, so the control joins the chips.
+const NARROWEST_FOR = { share: 375, views: 300 };
 
 /**
  * Where and when, which opens the dates. Unless it is `bare`, Share, the choice of list or map, and
@@ -21,7 +21,7 @@ const NARROWEST_FOR_SHARE = 375;
 export default function ResultsHeader({ request, destination, bare, view, onView, onSheet }) {
   const { shareLink } = useShare();
   const { width, fontScale } = useWindowDimensions();
-  const isRoomy = width / fontScale >= NARROWEST_FOR_SHARE;
+  const fits = (control) => width / fontScale >= NARROWEST_FOR[control];
   const title = destination ? destinationWords(destination) : 'Hotels';
   const dates = formatDates(request);
   const share = {
@@ -30,6 +30,7 @@ export default function ResultsHeader({ request, destination, bare, view, onView
     onPress: () =>
       shareLink({ title: `${title}, ${dates}`, path: '/results', params: searchParams(request) }),
   };
+  const views = <Segmented label="View" options={VIEWS} value={view} onChange={onView} />;
 
   return (
     <>
@@ -38,10 +39,15 @@ export default function ResultsHeader({ request, destination, bare, view, onView
         subtitle={`${dates} · ${formatParty(request)}`}
         titleAction={{ label: 'Change dates or guests', onPress: () => onSheet('stay') }}
       >
-        {!bare && isRoomy && <IconButton tone="soft" {...share} />}
-        {!bare && <Segmented label="View" options={VIEWS} value={view} onChange={onView} />}
+        {!bare && fits('share') && <IconButton tone="soft" {...share} />}
+        {!bare && fits('views') && views}
       </Header>
-      {!bare && <ChoiceBar onSheet={onSheet}>{!isRoomy && <Chip {...share} />}</ChoiceBar>}
+      {!bare && (
+        <ChoiceBar onSheet={onSheet}>
+          {!fits('views') && views}
+          {!fits('share') && <Chip {...share} />}
+        </ChoiceBar>
+      )}
     </>
   );
 }
