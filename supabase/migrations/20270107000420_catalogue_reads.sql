@@ -32,15 +32,16 @@ create function public.map_features(
   lat double precision, lon double precision, radius_km double precision
 ) returns jsonb
 language sql stable security definer set search_path = '' as $$
-  with nearby as (
-    select feature, feature.type, extensions.cube_distance(
-      public.globe_point(feature.lat, feature.lon),
-      public.globe_point(map_features.lat, map_features.lon)) as chord
-    from public.destinations feature
-    -- The margin takes in areas that reach onto the map from a centre beyond it.
-    where feature.type <> 'city' and public.globe_point(feature.lat, feature.lon)
-      operator(extensions.<@)
-      private.globe_box(map_features.lat, map_features.lon, least(radius_km, 100) + 3)
+  with map as (
+    select public.globe_point(lat, lon) as centre, public.globe_chord(least(radius_km, 100)) as reach,
+      -- The margin takes in areas that reach onto the map from a centre beyond it.
+      private.globe_box(lat, lon, least(radius_km, 100) + 3) as bounds
+  ), nearby as (
+    select feature, feature.type, reach,
+      extensions.cube_distance(public.globe_point(feature.lat, feature.lon), centre) as chord
+    from map, public.destinations feature
+    where feature.type <> 'city'
+      and public.globe_point(feature.lat, feature.lon) operator(extensions.<@) bounds
   )
   select jsonb_build_object(
     'areas', array(
@@ -48,7 +49,7 @@ language sql stable security definer set search_path = '' as $$
     'places', array(
       select jsonb_build_object('id', (feature).id, 'name', (feature).name,
         'kind', (feature).kind, 'lat', (feature).lat, 'lon', (feature).lon)
-      from nearby where type = 'place' and chord <= public.globe_chord(least(radius_km, 100))
+      from nearby where type = 'place' and chord <= reach
       -- The better known a place, the more languages have a name for it.
       order by (feature).kind = 'district', cardinality((feature).other_names) desc, chord
       limit 40))

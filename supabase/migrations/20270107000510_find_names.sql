@@ -51,6 +51,11 @@ create function private.find_hotels(typed text, hotel_key text, hotel_words text
 returns setof private.hit language plpgsql stable set search_path = '' as $$
 declare
   last constant integer := cardinality(hotel_words);
+  -- The index is slow to gather every word with a common beginning. So the unfinished word is
+  -- checked row by row where it is very short, or where the others are enough to narrow the field.
+  indexed constant tsquery := case when last > 2 or length(hotel_words[last]) < 3
+    then nullif(array_to_string(hotel_words[:last - 1], ' & '), '')::tsquery
+    else private.all_words(hotel_words) end;
 begin
   -- A name of several words, typed in full, means the hotel and not a place with a like name.
   return query
@@ -59,10 +64,7 @@ begin
   from (select * from private.hotel_names where key = hotel_key order by fame desc limit 100) named
   order by score desc, hotel_id limit 10;
 
-  -- Too many words begin with any one or two letters for the index to gather them.
-  return query select * from private.hotels_with_words(
-    private.all_words(hotel_words[:last - (length(hotel_words[last]) < 3)::integer]),
-    private.all_words(hotel_words));
+  return query select * from private.hotels_with_words(indexed, private.all_words(hotel_words));
 end $$;
 
 -- "hilton cologne" finds a hotel whose words say "koln".
@@ -126,12 +128,14 @@ language plpgsql stable set search_path = '' as $$
 declare
   mended tsquery;
 begin
+  -- A word that no hotel has stands for those a slip away. If it is very short, or close to
+  -- "hotel", it is mistyped filler and is left out.
   select string_agg('(' || array_to_string(typed || array(
-    select word from private.hotel_words
-    where word = any (private.near_spellings(typed))
-      and not exists (select from private.hotel_words where word = typed)
-  ), ' | ') || ')', ' & ')
-  into mended from unnest(hotel_words) typed;
+    select word from private.hotel_words where word = any (spellings) and not known), ' | ') || ')', ' & ')
+  into mended
+  from unnest(hotel_words) typed, private.near_spellings(typed) spellings,
+    lateral (select exists (select from private.hotel_words where word = typed) as known) listed
+  where 'hotel' <> all (spellings) and (known or spellings <> '{}');
   return query select id, (score - 0.5)::real from private.hotels_with_words(mended, mended);
 end $$;
 

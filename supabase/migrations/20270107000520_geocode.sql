@@ -35,14 +35,15 @@ declare
     select way from jsonb_populate_recordset(null::private.reading, readings) way);
   hits private.hit[];
 begin
-  hits := array(
+  hits := array(select hit from private.find_hotels(typed, hotel_key, hotel_words) hit);
+  if hits = '{}' then
+    hits := array(
+      select hit from unnest(ways[2:]) way, private.find_hotels_in_city(way, hotel_words) hit);
+  end if;
+  hits := hits || array(
     select hit from unnest(ways) way, private.find_destinations(way) hit
     union all
-    select (id, 10)::private.hit from public.destinations where id = 'airport-' || airport_code
-    union all
-    select hit from private.find_hotels(typed, hotel_key, hotel_words) hit
-    union all
-    select hit from unnest(ways[2:]) way, private.find_hotels_in_city(way, hotel_words) hit);
+    select (id, 10)::private.hit from public.destinations where id = 'airport-' || airport_code);
 
   if hotel_words = '{}' then
     null; -- Only words such as "hotel" so far, which are no typo.

@@ -31,6 +31,7 @@ test('map_features gives what is near, and a bounded amount however much is aske
   assert.ok(areas.some(({ name }) => name === 'Le Marais'));
   assert.ok(places.some(({ name }) => name === 'Eiffel Tower'));
   assert.ok(places.every((place) => distanceKm(place, paris) <= 5));
+  assert.ok((await around(0.1)).areas.length < areas.length);
 
   const everything = await around(20_000);
   assert.ok(everything.places.length <= 40);

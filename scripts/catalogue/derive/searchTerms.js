@@ -11,6 +11,8 @@ const OTHER_NAME = { start: -2.2, whole: 0.7 };
 const PART_OF_NAME = { start: -1.2, whole: 0.1 };
 const SURROUNDINGS = { start: -2.6, whole: 0.2 };
 const HOLIDAY_REGION = { start: 0, whole: 2.6 };
+// Hong Kong was once called Victoria, but it should not outrank the city that still is.
+const MOST_FOR_OTHER_NAME = 6.8;
 
 const COUNTRY_NICKNAMES = {
   AE: 'uae',
@@ -50,13 +52,13 @@ function partsOf(name) {
 }
 
 /** Every folded name that finds a destination, with what each adds to its fame. */
-function namesOf({ type, name, code = '', otherNames, leadingIn = [], holidayRegions = [] }) {
+function namesOf({ type, name, code = '', otherNames, leadingIn = [], holidayRegions = [] }, fame) {
   const own = foldName(name);
   const others = otherNames.map(foldName);
   const bestFirst = [
     [OWN_NAME, [own, code.toLowerCase()]],
     [HOLIDAY_REGION, holidayRegions.map(foldName)],
-    [OTHER_NAME, others],
+    [{ ...OTHER_NAME, whole: Math.min(OTHER_NAME.whole, MOST_FOR_OTHER_NAME - fame) }, others],
     [PART_OF_NAME, type === 'city' ? laterWords(own) : [own, ...others].flatMap(partsOf)],
     [SURROUNDINGS, leadingIn.map(foldName)],
   ];
@@ -75,10 +77,11 @@ function namesOf({ type, name, code = '', otherNames, leadingIn = [], holidayReg
  */
 export function destinationTerms(destination, region) {
   const { name, kind, code, city, regionCode, country } = destination;
+  const fame = fameOf(destination);
   const words = [name, kind, code, city?.name, region, wordsForCountry(country)];
   return {
-    fame: fameOf(destination),
-    names: namesOf(destination),
+    fame,
+    names: namesOf(destination, fame),
     // Codes stay out of the folding, which would take Montana's MT for "mount".
     keywords: [foldName(words.join(' ')), regionCode, country].join(' ').toLowerCase(),
   };

@@ -14,28 +14,30 @@ const PLACES = publicFile('places/paris-attractions-osm.geojson');
 const CHANGEABLE = 'name, stars, lat, lon, address, city_id, chain_code, amenities, photo_urls';
 
 // A real hotel or landmark may merge with one of the sample's, so deleting new rows is not enough.
-const restoringFrance = (work) =>
+const restoringSample = (work) =>
   withDatabase(async (client) => {
     await client.query(`
-      create temp table old_hotels as select * from hotels where country = 'FR';
+      create temp table old_last as select max(id) from hotels;
+      create temp table old_hotels as
+        select * from hotels where lat between 48.5 and 49.2 and lon between 2 and 2.7;
       create temp table old_hotel_names as
         select * from private.hotel_names where hotel_id in (select id from old_hotels);
       create temp table old_words as table private.hotel_words;
-      create temp table old_places as select * from destinations where type = 'place' and country = 'FR';
+      create temp table old_places as select * from destinations where type = 'place';
       create temp table old_place_names as
         select * from private.destination_names where destination_id in (select id from old_places)`);
     await work().finally(() =>
       client.query(`
-        delete from hotels where country = 'FR' and id not in (select id from old_hotels);
+        delete from hotels where id > (table old_last);
         update hotels set (${CHANGEABLE}) = (select ${CHANGEABLE} from old_hotels where id = hotels.id)
           where id in (select id from (table old_hotels except table hotels) changed);
         delete from private.hotel_names where hotel_id in (select id from old_hotels);
         insert into private.hotel_names table old_hotel_names;
         delete from private.hotel_words known where not exists (select from old_words where word = known.word);
-        delete from destinations where type = 'place' and country = 'FR';
+        delete from destinations where type = 'place';
         insert into destinations table old_places;
         insert into private.destination_names table old_place_names;
-        select private.refresh_areas(), setval('hotels_id_seq', (select max(id) from hotels))`),
+        select private.refresh_areas(), setval('hotels_id_seq', (table old_last))`),
     );
   }, stack.databaseUrl);
 
@@ -51,7 +53,7 @@ test(
   'a search at the real Eiffel Tower streams offers for real hotels, at the right distances',
   NEEDS_PUBLIC_DATA,
   () =>
-    restoringFrance(async () => {
+    restoringSample(async () => {
       assert.match((await catalogue('hotels', HOTELS)).stdout, /1,128 accepted/);
       assert.match((await catalogue('places', PLACES)).stdout, /206 accepted/);
 

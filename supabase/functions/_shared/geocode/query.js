@@ -5,6 +5,8 @@ import { foldName, hotelKey, tellingWords } from '../rules/names.js';
 // No more words than this say where a name is, as in "paris, ile de france, france".
 const MOST_QUALIFIERS = 5;
 const LEAD_IN = /^hotels? (?:in|near) |^hotels | hotels$/;
+// "Hotel" is not among a hotel's words, so its beginnings would match nothing.
+const UNFINISHED_HOTEL = / h(?:o|ot|ote)?$/;
 
 export const geocodeRequestSchema = v.object({
   q: v.pipe(
@@ -39,14 +41,17 @@ function readingsOf(words) {
 
 /** What a traveller typed, as the arguments of SQL `geocode`; null with no letter or digit. */
 export function readQuery(q) {
-  const typed = foldName(q).replace(LEAD_IN, '');
+  // Folding can make one character into a whole phrase.
+  const folded = [...foldName(q)].slice(0, LIMITS.destinationChars).join('').trim();
+  const typed = folded.replace(LEAD_IN, '');
   if (!typed) return null;
+  const hotelName = typed.replace(UNFINISHED_HOTEL, '');
   return {
     typed,
     readings: readingsOf(typed.split(' ')),
     // "SAN" is an airport, where "san" is more likely the start of a city.
     airport_code: /^[A-Z]{3}$/.test(q) ? q : null,
-    hotel_key: hotelKey(typed),
-    hotel_words: tellingWords(typed),
+    hotel_key: hotelKey(hotelName),
+    hotel_words: tellingWords(hotelName),
   };
 }
