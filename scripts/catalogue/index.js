@@ -57,6 +57,9 @@ for (const [name, kind] of Object.entries(KINDS)) addImport(name, kind);
 program
   .command('export <file>')
   .description('write every hotel, with our id, as CSV for partners')
-  .action((file) => withDatabase((client) => exportHotels(client, file)));
+  .action(async (file) => {
+    await withDatabase((client) => exportHotels(client, file));
+    console.log(`Wrote ${file}.`);
+  });
 
 await runCommand(() => program.parseAsync());

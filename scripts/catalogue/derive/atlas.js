@@ -123,7 +123,7 @@ export class Atlas {
     const found = this.locate(record);
     if (record.cityId || !found.city) return found;
     const { country, population } = found.city;
-    const greater = this.#reaching(record).filter(
+    const greater = [...this.#reaching(record), ...this.#reaching(found.city)].filter(
       (city) => city.country === country && city.population > population * SUBURB_RATIO,
     );
     return { ...found, city: least([found.city, ...greater], (city) => -city.population) };

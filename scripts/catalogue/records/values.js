@@ -11,19 +11,21 @@ export class Rejection {
 }
 
 const ENTITIES = { '&amp;': '&', '&quot;': '"', '&apos;': "'", '&#39;': "'", '&nbsp;': ' ' };
+const ALREADY_TIDY = /^\w+(?:[,.]?[ -]\w+)*$/;
 
 /** A cell as one tidy line of text; empty for anything but text or a number. */
-export const toText = (value) =>
-  typeof value !== 'string' && typeof value !== 'number'
-    ? ''
-    : String(value)
-        .toWellFormed()
-        .replace(/&(?:amp|quot|apos|#39|nbsp);/g, (entity) => ENTITIES[entity])
-        .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
-        .trim()
-        // The marks with which an export keeps a spreadsheet from working a cell out.
-        .replace(/^'(?=[=+\-@])|^="(.*)"$/, '$1')
-        .normalize('NFC');
+export function toText(value) {
+  if (typeof value === 'number') return String(value);
+  if (typeof value !== 'string') return '';
+  if (ALREADY_TIDY.test(value)) return value;
+  const line = value
+    .toWellFormed()
+    .replace(/&(?:amp|quot|apos|#39|nbsp);/g, (entity) => ENTITIES[entity])
+    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .trim();
+  // These marks are how an export keeps a spreadsheet from working a cell out.
+  return line.replace(/^'(?=[=+\-@])|^="(.*)"$/, '$1').normalize('NFC');
+}
 
 /** Text that a record cannot do without. */
 export function neededText(value, what, mostChars = 200) {

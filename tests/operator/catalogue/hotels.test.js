@@ -107,7 +107,7 @@ test('an interrupted import leaves the catalogue as it was, and uses up no ids',
     throw new Error('The disk went away.');
   }
   await assert.rejects(loadHotels(client, breakingOff()), /The disk went away/);
-  // This one fails at the last step, after its update has been written.
+  // This one fails after its update has been written.
   await assert.rejects(
     load(hotel('Post', 0, { stars: 5 }), hotel('Bad', 500, { stars: 9 })),
     /stars_check/,

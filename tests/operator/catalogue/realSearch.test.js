@@ -37,6 +37,7 @@ const restoringSample = (work) =>
         delete from destinations where type = 'place';
         insert into destinations table old_places;
         insert into private.destination_names table old_place_names;
+        select gin_clean_pending_list('private.hotel_names_words');
         select private.refresh_areas(), setval('hotels_id_seq', (table old_last))`),
     );
   }, stack.databaseUrl);
