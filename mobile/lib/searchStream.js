@@ -7,6 +7,8 @@ const TRIES = [
   { timeout: 15_000, thenPauseMs: 1500 },
   { timeout: 20_000 },
 ];
+// A start is the server's costliest call: sending it again early would deepen any overload.
+const START_TIMEOUT_MS = 15_000;
 const WORTH_ANOTHER_TRY = ['unreachable', 'internal'];
 
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
@@ -19,7 +21,7 @@ async function persist(send, signal) {
   for (const { timeout, thenPauseMs } of TRIES) {
     if (signal?.aborted) break;
     try {
-      const reply = await send({ signal, timeout });
+      const reply = await send(timeout);
       if (!signal?.aborted) return reply;
     } catch (error) {
       if (signal?.aborted) break;
@@ -72,9 +74,9 @@ function describeAnswer(answer, search, clock) {
  */
 export async function followSearch({ call, request, signal, whenActive, onStart, onAnswers }) {
   let sentAt;
-  const search = await persist((options) => {
+  const search = await persist(() => {
     sentAt = Date.now();
-    return call('search', { ...options, body: request });
+    return call('search', { body: request, signal, timeout: START_TIMEOUT_MS });
   }, signal);
   if (!search) return;
   // Counted from the sending, so that a slow reply can only shorten a price's life.
@@ -82,10 +84,10 @@ export async function followSearch({ call, request, signal, whenActive, onStart,
   onStart?.(describeSearch(search));
 
   const pollAfter = (after) =>
-    persist(async (options) => {
+    persist(async (timeout) => {
       await whenActive?.();
       if (signal?.aborted) return null;
-      return call('search/poll', { ...options, body: { searchId: search.searchId, after } });
+      return call('search/poll', { body: { searchId: search.searchId, after }, signal, timeout });
     }, signal);
 
   let reply = await pollAfter(search.cursor);
