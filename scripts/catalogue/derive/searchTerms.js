@@ -12,7 +12,10 @@ const PART_OF_NAME = { start: -1.2, whole: 0.1 };
 const SURROUNDINGS = { start: -2.6, whole: 0.2 };
 const HOLIDAY_REGION = { start: 0, whole: 2.6 };
 // Hong Kong was once called Victoria, but it should not outrank the city that still is.
-const MOST_FOR_OTHER_NAME = 6.8;
+const dampedAboveAMillion = ({ start, whole }, fame) => ({
+  start,
+  whole: whole - 0.9 * Math.max(fame - 6, 0),
+});
 
 const COUNTRY_NICKNAMES = {
   AE: 'uae',
@@ -58,7 +61,7 @@ function namesOf({ type, name, code = '', otherNames, leadingIn = [], holidayReg
   const bestFirst = [
     [OWN_NAME, [own, code.toLowerCase()]],
     [HOLIDAY_REGION, holidayRegions.map(foldName)],
-    [{ ...OTHER_NAME, whole: Math.min(OTHER_NAME.whole, MOST_FOR_OTHER_NAME - fame) }, others],
+    [dampedAboveAMillion(OTHER_NAME, fame), others],
     [PART_OF_NAME, type === 'city' ? laterWords(own) : [own, ...others].flatMap(partsOf)],
     [SURROUNDINGS, leadingIn.map(foldName)],
   ];
