@@ -29,6 +29,7 @@ import { hasAnswers } from './profile.js';
  */
 
 const sourceOf = (offers) => offers[0].source.id;
+const lowestOfEach = (bySource, terms) => bySource.map((offers) => lowestOffer(offers, terms));
 
 /**
  * The hotels of a search that has just begun. Where it repeats an `earlier` one, each source's
@@ -45,7 +46,7 @@ export function listHotels({ hotels, sources }, earlier) {
       const standing = bySource.filter((offers) => asked.has(sourceOf(offers)));
       return [
         hotel.id,
-        { hotel, bySource: standing, lowest: lowestOffer(standing.flat()), fullAt },
+        { hotel, bySource: standing, lowest: lowestOffer(lowestOfEach(standing)), fullAt },
       ];
     }),
   );
@@ -60,8 +61,11 @@ function withOffers(listing, sourceId, offers) {
   if (!earlier && !offers?.length) return listing;
   const bySource = listing.bySource.filter((others) => others !== earlier);
   if (offers?.length) bySource.push(offers);
-  const rivals = earlier || !listing.lowest ? bySource.flat() : [listing.lowest, ...offers];
-  return { hotel: listing.hotel, bySource, lowest: lowestOffer(rivals), fullAt: listing.fullAt };
+  const onlyAdds = !earlier && listing.lowest;
+  const lowest = onlyAdds
+    ? lowestOffer([listing.lowest, lowestOffer(offers)])
+    : lowestOffer(lowestOfEach(bySource));
+  return { hotel: listing.hotel, bySource, lowest, fullAt: listing.fullAt };
 }
 
 /**
@@ -133,8 +137,7 @@ export function rowMaker({ stay, terms, profile, programmes }) {
   const made = new Map();
 
   function rowOf({ hotel, bySource, lowest }, last) {
-    const onTerms =
-      hasTerms && bySource.map((offers) => lowestOffer(offers, terms)).filter(Boolean);
+    const onTerms = hasTerms && lowestOfEach(bySource, terms).filter(Boolean);
     const offer = hasTerms ? lowestOffer(onTerms) : lowest;
     const sourceCount = (hasTerms ? onTerms : bySource).length;
     const hasRooms = lowest !== null;
