@@ -26,6 +26,7 @@ const FIRST_ANSWERS = {
   'Köln, DE': ['cologne', 'köln', 'koln'],
   'Moscow, RU': ['москва'],
   'Barcelona, ES': ['barselonna', 'barcle'],
+  'Los Angeles, US': ['LA'],
   'Las Vegas, US': ['vegas'],
   'Genève, CH': ['geneva'],
   'Palma, ES': ['majorca'],

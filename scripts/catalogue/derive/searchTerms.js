@@ -34,6 +34,7 @@ function wordsForCountry(code) {
   return countryWords.get(code);
 }
 
+const isInitials = (name) => /^[A-Z]{2,3}$/.test(name);
 const townFame = (population = 0) => Math.log10(Math.max(population, SMALLEST_POPULATION));
 
 function fameOf({ type, kind, population, city, isCapital, isLarge, otherNames }) {
@@ -61,6 +62,7 @@ function namesOf({ type, name, code = '', otherNames, leadingIn = [], holidayReg
   const bestFirst = [
     [OWN_NAME, [own, code.toLowerCase()]],
     [HOLIDAY_REGION, holidayRegions.map(foldName)],
+    [OTHER_NAME, otherNames.filter(isInitials).map(foldName)],
     [dampedAboveAMillion(OTHER_NAME, fame), others],
     [PART_OF_NAME, type === 'city' ? laterWords(own) : [own, ...others].flatMap(partsOf)],
     [SURROUNDINGS, leadingIn.map(foldName)],
