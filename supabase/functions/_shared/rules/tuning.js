@@ -11,34 +11,29 @@ import { matchHotel } from './results.js';
 
 const FEW_MATCHES = 10;
 
-// Any budget matches more if stretched far enough; these are stretches worth suggesting.
-const STRETCHES = [0.05, 0.1, 0.15, 0.2, 0.25];
+// Any budget matches more if stretched far enough, so a round is tried only if the last gave nothing.
+const STRETCH_ROUNDS = [[1.05, 1.1, 1.15, 1.2, 1.25], [1.35, 1.5], [1.75, 2], [2.5, 3], [4, 5]];
 
-const stretched = (edge, by) => Math.round(Number((edge * (1 + by)).toPrecision(2)));
+const roundFigure = (amount) => Math.round(Number(amount.toPrecision(2)));
 
-// In the order that they are preferred when two gain the same: the smallest ask first.
-function possibleChanges({ budgetMin, budgetMax, amenities, loyaltyProgramIds }, programmes) {
-  const moves = (kind, name, edge, sign) =>
-    (edge ? STRETCHES : [])
-      .map((by) => stretched(edge, sign * by))
+function budgetChanges({ budgetMin, budgetMax }, stretches) {
+  const moves = (kind, name, edge, direction) =>
+    (edge ? stretches : [])
+      .map((stretch) => roundFigure(edge * stretch ** direction))
       .map((subject) => ({ kind, subject, answers: { [name]: subject } }));
-  return [
-    ...moves('lower', 'budgetMin', budgetMin, -1),
-    ...moves('raise', 'budgetMax', budgetMax, 1),
-    ...amenities.map((subject) => ({
-      kind: 'drop',
-      subject,
-      answers: { amenities: amenities.filter((other) => other !== subject) },
-    })),
-    ...programmes
-      .filter(({ id }) => !loyaltyProgramIds.includes(id))
-      .map(({ id, name }) => ({
-        kind: 'join',
-        subject: name,
-        answers: { loyaltyProgramIds: [...loyaltyProgramIds, id] },
-      })),
-  ];
+  return [...moves('lower', 'budgetMin', budgetMin, -1), ...moves('raise', 'budgetMax', budgetMax, 1)];
 }
+
+const listChanges = ({ amenities, loyaltyProgramIds }, programmes) => [
+  ...amenities.map((subject) => ({
+    kind: 'drop',
+    subject,
+    answers: { amenities: amenities.filter((other) => other !== subject) },
+  })),
+  ...programmes
+    .filter(({ id }) => !loyaltyProgramIds.includes(id))
+    .map(({ id, name }) => ({ kind: 'join', subject: name, answers: { loyaltyProgramIds: [...loyaltyProgramIds, id] } })),
+];
 
 /** How many rows carry "Matches you". */
 export const countMatches = (rows) => rows.filter((row) => row.match?.matches).length;
@@ -53,13 +48,16 @@ export const countMatches = (rows) => rows.filter((row) => row.match?.matches).l
 export function bestChange(rows, profile, programmes) {
   if (countMatches(rows) >= FEW_MATCHES) return null;
   const misses = rows.filter((row) => row.match && !row.match.matches);
-  let best = null;
-  for (const change of possibleChanges(profile, programmes)) {
+  const withGain = (change) => {
     const changed = { ...profile, ...change.answers };
-    const gain = countMatches(
-      misses.map((row) => matchHotel(row.hotel, row.nightly, changed, programmes)),
-    );
-    if (gain > (best?.gain ?? 0)) best = { ...change, gain };
+    const scored = misses.map((row) => matchHotel(row.hotel, row.nightly, changed, programmes));
+    return { ...change, gain: countMatches(scored) };
+  };
+  const [modest, ...further] = STRETCH_ROUNDS.map((stretches) => budgetChanges(profile, stretches));
+  for (const changes of [[...modest, ...listChanges(profile, programmes)], ...further]) {
+    // The sort is stable, so of two that gain the same, the smaller ask wins.
+    const [best] = changes.map(withGain).sort((a, b) => b.gain - a.gain);
+    if (best?.gain > 0) return best;
   }
-  return best;
+  return null;
 }
