@@ -3,10 +3,9 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
+import { forAll } from '../../../../tests/support/property.js';
 import { NEEDS_PUBLIC_DATA, publicFile } from '../../../../tests/support/publicData.js';
 import { groupRooms } from './rooms.js';
-
-const SEEDED = { seed: 3, numRuns: 150 };
 
 const grouped = (...names) =>
   groupRooms(names)
@@ -111,36 +110,27 @@ test('the order of the names changes nothing', () => {
   const twoOrders = hotelNames.chain((names) =>
     fc.tuple(fc.constant(names), fc.shuffledSubarray(names, { minLength: names.length })),
   );
-  fc.assert(
-    fc.property(twoOrders, ([names, shuffled]) => {
-      assert.deepEqual(groupRooms(shuffled), groupRooms(names));
-    }),
-    SEEDED,
-  );
+  forAll(twoOrders, ([names, shuffled]) => {
+    assert.deepEqual(groupRooms(shuffled), groupRooms(names));
+  });
 });
 
 test('meal and cancellation wording never parts a room from itself', () => {
   const suffix = fc.constantFrom(' - Room Only', ' (Non-refundable)', ', breakfast included');
-  fc.assert(
-    fc.property(hotelNames, suffix, (names, noise) => {
-      const groups = groupRooms([...names, ...names.map((name) => name + noise)]);
-      const groupOf = (name) => groups.find((group) => group.names.includes(name));
-      for (const name of names) assert.equal(groupOf(name + noise), groupOf(name));
-    }),
-    SEEDED,
-  );
+  forAll(hotelNames, suffix, (names, noise) => {
+    const groups = groupRooms([...names, ...names.map((name) => name + noise)]);
+    const groupOf = (name) => groups.find((group) => group.names.includes(name));
+    for (const name of names) assert.equal(groupOf(name + noise), groupOf(name));
+  });
 });
 
 test('any text at all lands in exactly one labelled group', () => {
   const hostile = fc.constantFrom('', '__proto__', '('.repeat(1e5), '1 king or '.repeat(1e4));
-  fc.assert(
-    fc.property(fc.array(fc.oneof(fc.string({ unit: 'binary' }), roomName, hostile)), (names) => {
-      const groups = groupRooms(names);
-      assert.deepEqual(groups.flatMap((group) => group.names).sort(), [...new Set(names)].sort());
-      assert.ok(groups.every(({ label }) => label.trim()));
-    }),
-    SEEDED,
-  );
+  forAll(fc.array(fc.oneof(fc.string({ unit: 'binary' }), roomName, hostile)), (names) => {
+    const groups = groupRooms(names);
+    assert.deepEqual(groups.flatMap((group) => group.names).sort(), [...new Set(names)].sort());
+    assert.ok(groups.every(({ label }) => label.trim()));
+  });
 });
 
 test("a real hotel's wholesale names meet the targets", NEEDS_PUBLIC_DATA, () => {
