@@ -25,6 +25,10 @@ export default function RateTable({ hotel, stay, search, table, programme }) {
   // A price that cannot be converted is never called the lowest.
   const lowest = table.first?.offer.shown ? table.first : null;
 
+  // Two rates of the cheapest room and one of each other, and always as far as an opened one.
+  const leastShown = ({ rates, heldCount = rates.length }, at) =>
+    Math.max(at ? 1 : Math.min(2, heldCount), rates.findLastIndex(({ key }) => opened[key]) + 1);
+
   const rowFor = (rate, place = rate.key) => (
     <RateRow
       rate={rate}
@@ -46,10 +50,7 @@ export default function RateTable({ hotel, stay, search, table, programme }) {
             room={room}
             hasLowest={room.rates.includes(lowest)}
             isAsking={search.isAsking}
-            leastShown={Math.max(
-              at ? 1 : 2,
-              room.rates.findLastIndex(({ key }) => opened[key]) + 1,
-            )}
+            leastShown={leastShown(room, at)}
             rowFor={rowFor}
           />
           {at === 0 && lowest && <PerkCosts table={table} programme={programme} rowFor={rowFor} />}

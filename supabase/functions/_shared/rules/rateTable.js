@@ -13,7 +13,13 @@ import { groupRooms } from './rooms.js';
  * @property {boolean} [gone] No longer offered, and shown only so that nothing moves.
  */
 
-/** @typedef {{ key: string, label: string, rates: Rate[] }} RoomRates */
+/**
+ * @typedef {object} RoomRates
+ * @property {string} key
+ * @property {string} label
+ * @property {Rate[]} rates
+ * @property {number} [heldCount] How many rates it had when the table began to hold still.
+ */
 
 function keyed(offers) {
   const counts = new Map();
@@ -84,6 +90,7 @@ export function inOrderOf(live, shown) {
   const placed = new Set(ratesIn(shown).map(({ key }) => key));
   const table = shown.map((room) => ({
     ...room,
+    heldCount: room.heldCount ?? room.rates.length,
     rates: room.rates.map((rate) => latest.get(rate.key) ?? { ...rate, saving: null, gone: true }),
   }));
   for (const room of live) {
