@@ -7,6 +7,8 @@ const count = (number) => number.toLocaleString('en');
 export class Tally {
   read = 0;
   rejected = 0;
+  /** The first usable record, by which a person can tell that the right columns were read. */
+  first;
   #listed = [];
   #byReason = new Map();
   #onRejection;
@@ -44,6 +46,10 @@ export class Tally {
     return [totals, ...reasons].join('\n');
   }
 }
+
+/** A record's plain values on one line. */
+export const describeRecord = ({ row, geometry: _outline, ...values }) =>
+  `Row ${row} reads as ${JSON.stringify(values, (_, value) => (value === null || value?.length === 0 ? undefined : value))}`;
 
 /** @param {import('./load/staging.js').Outcome} outcome */
 export const describeOutcome = ({ added, updated, unchanged, merged }) =>

@@ -2,7 +2,8 @@ import { neededText, Rejection, toId, toList } from '../records/values.js';
 
 /** The usual names for the column that holds a thing's own name. */
 export const NAME_COLUMNS = `name nom nombre nome naam navn namn nazwa nazev nimi bezeichnung
-  denominazione denominacion denomination title название 名称 名前 이름`;
+  denominazione denominacion denominacao denomination title titre titulo titolo titel libelle label
+  rdfslabel itemlabel название наименование 名称 名稱 名前 施設名 이름 명칭 업소명 관광지명`;
 
 /** A row's name, or failing that its English name, which OTHER_NAMES_FIELD gathers. */
 export const nameOf = ({ name, otherNames = [] }) =>

@@ -6,17 +6,19 @@ import {
   toReviewScore,
   toStars,
 } from '../records/hotelFacts.js';
-import { POSITION_FIELDS, POSITION_NEEDS, toPosition } from '../records/position.js';
+import { POSITION_FIELDS, POSITION_NEEDS, positionReader } from '../records/position.js';
 import { neededText, Rejection, toId, toText } from '../records/values.js';
 import { NAME_COLUMNS } from './common.js';
 
 const MOST_ADDRESS_CHARS = 300;
 // "shop=bakery" is a shop, where a hotel list's "shop: yes" is a hotel that has one.
-const YES_OR_NO = /^(?:yes|no|y|n|true|false|0|1)$/i;
+const YES_OR_NO = /^(?:yes|no|y|n|true|false|0|1|)$/i;
 const OSM_LODGING = /hotel|motel|hostel|guest_house|apartment|chalet|resort|bed_and_breakfast/;
 
 function addressOf({ address, street, houseNumber, postcode, town }) {
-  const line = toText(address) || (street && toText(`${toText(houseNumber)} ${toText(street)}`));
+  const line =
+    toText(address).replace(/^[, ]+/, '') ||
+    (street && toText(`${toText(houseNumber)} ${toText(street)}`));
   if (!line) return null;
   // The app names the city anyway, so the town is only added to go with a postcode.
   const locality = (postcode ? [postcode, town] : [])
@@ -27,7 +29,23 @@ function addressOf({ address, street, houseNumber, postcode, town }) {
 
 // A GeoNames dump or an OpenStreetMap extract may hold everything else as well.
 const isLodging = ({ featureCode = 'HTL', tourism, otherUse = 'no' }) =>
-  featureCode === 'HTL' && (tourism ? OSM_LODGING.test(tourism) : YES_OR_NO.test(otherUse));
+  featureCode === 'HTL' &&
+  (tourism ? OSM_LODGING.test(toText(tourism)) : YES_OR_NO.test(toText(otherUse)));
+
+function toHotel(values, toPosition) {
+  if (!isLodging(values)) throw new Rejection('not a hotel', values.name);
+  return {
+    name: neededText(values.name, 'name'),
+    ...toPosition(values),
+    ref: toId(values.ref),
+    stars: toStars(values.stars),
+    address: addressOf(values),
+    brand: toText(values.brand),
+    amenities: toAmenities(values.amenities, values.amenityFlags),
+    photoUrls: toPhotoUrls(values.photos),
+    reviewScore: toReviewScore(values.reviewScore),
+  };
+}
 
 /** @type {import('./index.js').Kind} */
 export const hotels = {
@@ -36,7 +54,8 @@ export const hotels = {
     name: {
       option: 'name',
       names: `hotelname propertyname accommodationname establishmentname nomcommercial
-        nomdeletablissement nomdelhotel nombrecomercial businessname ${NAME_COLUMNS} nameen hotel property`,
+        nomdeletablissement nomdelhotel nombrecomercial nombreestablecimiento denominazionestruttura
+        nomestruttura nomefantasia businessname ${NAME_COLUMNS} nameen hotel property establecimiento`,
     },
     ...POSITION_FIELDS,
     ref: {
@@ -46,22 +65,24 @@ export const hotels = {
     stars: {
       option: 'stars',
       names: `stars starrating star hotelstars hotelclass etoiles classement sterne estrellas estrelas
-        stelle sterren classification classificazione category categoria kategorie`,
+        stelle sterren classification classificazione classificacao category categoria kategorie grade`,
     },
     address: {
       option: 'address',
       names: `address fulladdress addrfull streetaddress address1 addressline1 line1 adresse adres
-        anschrift direccion indirizzo endereco morada`,
+        anschrift direccion indirizzo endereco morada адрес 住所 地址 주소`,
     },
-    street: { names: 'addrstreet contactstreet addressstreet street strasse rue calle' },
-    houseNumber: { names: 'addrhousenumber contacthousenumber housenumber hausnummer' },
+    street: { names: 'addrstreet contactstreet addressstreet street streetname strasse rue calle' },
+    houseNumber: {
+      names: 'addrhousenumber contacthousenumber housenumber streetnumber hausnummer',
+    },
     postcode: {
       names: `addrpostcode contactpostcode addresspostcode postcode postalcode zip zipcode codepostal
-        plz codigopostal cap`,
+        plz codigopostal cpostal cap`,
     },
     town: {
       names: `addrcity contactcity addresscity city cityname town commune ville ort stadt ciudad
-        municipio comune`,
+        municipio comune cidade addresslocality`,
     },
     brand: {
       option: 'brand',
@@ -87,20 +108,8 @@ export const hotels = {
   needs: [['name'], ...POSITION_NEEDS],
   load: loadHotels,
 
-  cleaner: () => (values) => {
-    if (!isLodging(values)) throw new Rejection('not a hotel', values.name);
-    return [
-      {
-        name: neededText(values.name, 'name'),
-        ...toPosition(values),
-        ref: toId(values.ref),
-        stars: toStars(values.stars),
-        address: addressOf(values),
-        brand: toText(values.brand),
-        amenities: toAmenities(values.amenities, values.amenityFlags),
-        photoUrls: toPhotoUrls(values.photos),
-        reviewScore: toReviewScore(values.reviewScore),
-      },
-    ];
+  cleaner({ columns }) {
+    const toPosition = positionReader(columns);
+    return (values) => [toHotel(values, toPosition)];
   },
 };

@@ -26,11 +26,12 @@ test('stars are read however they are written, and unknown when they make no sen
     '4*',
     '4 étoiles',
     'Four Star',
+    '2ª - 4 Estrellas',
   ]) {
     assert.equal((await hotelWith({ stars })).stars, 4, stars);
   }
   assert.equal((await hotelWith({ stars: '3,5' })).stars, 3.5);
-  for (const stars of [0, 7, 'unrated', 'Hotel'])
+  for (const stars of [0, 7, 'unrated', 'Hotel', '3 llaves', '1ª categoría'])
     assert.equal((await hotelWith({ stars })).stars, null);
 });
 
@@ -165,6 +166,9 @@ test('rates come from a long table, and must be per euro', async () => {
     'not a date',
   ]);
 });
+
+test('a table that gives the euro a rate is not per euro, and is refused', () =>
+  assert.rejects(quotes('Date,GBP,EUR\n2027-01-04,0.79,0.92'), /EUR has the rate 0.92/));
 
 test('a number or a date that reads two ways stops the import until an option settles it', async () => {
   const table = (...rows) => ['currency;rate;date', ...rows].join('\n');

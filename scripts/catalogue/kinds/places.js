@@ -1,6 +1,6 @@
 import { foldText } from '@roomwren/rules/text';
 import { loadPlaces } from '../load.js';
-import { POSITION_FIELDS, POSITION_NEEDS, toPosition } from '../records/position.js';
+import { POSITION_FIELDS, POSITION_NEEDS, positionReader } from '../records/position.js';
 import { Rejection, toText } from '../records/values.js';
 import { CITY, NAME_COLUMNS, nameOf, OTHER_NAMES_FIELD, otherNamesOf } from './common.js';
 
@@ -36,9 +36,9 @@ export const places = {
   options: [CITY],
   load: loadPlaces,
 
-  cleaner:
-    ({ city }) =>
-    ({ featureCode, kinds = [], ...values }) => {
+  cleaner({ city, columns }) {
+    const toPosition = positionReader(columns);
+    return ({ featureCode, kinds = [], ...values }) => {
       const name = nameOf(values);
       // A GeoNames dump also lists every stream and hill.
       const kind = featureCode
@@ -48,5 +48,6 @@ export const places = {
       return [
         { name, ...toPosition(values), kind, otherNames: otherNamesOf(values), cityId: city },
       ];
-    },
+    };
+  },
 };

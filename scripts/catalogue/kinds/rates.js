@@ -1,4 +1,5 @@
 import { isCurrency } from '@roomwren/rules/money';
+import { CommandError } from '../../lib/command.js';
 import { loadExchangeRates } from '../load.js';
 import { amountReader, Rejection, toDay, toText } from '../records/values.js';
 import { DATE_ORDER } from './common.js';
@@ -23,6 +24,9 @@ function toRates({ base = 'EUR', date, ...values }, dateOrder, toAmount) {
   return quotes.map(([currency, rate]) => {
     const perEuro = toAmount(rate);
     if (!(perEuro > 0 && perEuro < Infinity)) throw new Rejection('not a positive rate', rate);
+    if (codeOf(currency) === 'EUR' && perEuro !== 1) {
+      throw new CommandError(`EUR has the rate ${perEuro}, so these rates are not per euro.`);
+    }
     return { currency: codeOf(currency), perEuro, asOf };
   });
 }

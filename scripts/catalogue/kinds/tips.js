@@ -1,10 +1,12 @@
+import { foldText } from '@roomwren/rules/text';
 import { loadTips } from '../load.js';
 import { neededText, Rejection, toDay, toText } from '../records/values.js';
 import { DATE_ORDER, HOTEL_FIELDS, hotelOf } from './common.js';
 
 function kindOf(value) {
-  if (/^(?:request|ask|recommend|good|best)/i.test(toText(value))) return 'request';
-  if (/^(?:avoid|bad|worst)/i.test(toText(value))) return 'avoid';
+  const word = foldText(toText(value));
+  if (/^(?:request|ask|recommend|good|best)/.test(word)) return 'request';
+  if (/^(?:avoid|bad|worst)/.test(word)) return 'avoid';
   throw new Rejection('kind is neither "request" nor "avoid"', value);
 }
 
@@ -38,7 +40,7 @@ export const tips = {
         kind: kindOf(values.kind),
         roomLabel: labelOf(values.room),
         reason: neededText(values.reason, 'reason', 500),
-        updatedAt: values.date && toDay(values.date, dateOrder),
+        updatedAt: values.date ? toDay(values.date, dateOrder) : undefined,
       },
     ],
 };

@@ -6,7 +6,7 @@ import { joined } from './text.js';
 // Lists that publishers put beside their records.
 const NOT_RECORDS = new Set(['links', 'fields', 'columns', 'errors', 'warnings', 'facet_groups']);
 
-const isObject = (value) => value?.constructor === Object;
+const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** A record's values by dotted path. A GeoJSON geometry stays whole. */
 function cellsOf(record, prefix = '', cells = []) {
@@ -49,7 +49,10 @@ export async function* jsonRows(text) {
   try {
     for await (const record of records) yield { row: ++row, cells: cellsOf(record) };
   } catch (error) {
-    throw new Error(`It breaks off after record ${row}: ${error.message}`, { cause: error });
+    throw new Error(
+      `It breaks off, or holds what JSON does not allow, such as NaN. ${error.message}`,
+      { cause: error },
+    );
   }
 }
 
@@ -57,7 +60,7 @@ export async function* jsonRows(text) {
 export const isJson = (head) => /^\s*[[{]\s*[[\]{}"]/.test(head);
 
 /** Whether a text begins with a whole object on a line of its own, and more follow. */
-export const isJsonLines = (head) => /^\s*(?:\x1e|\{.*\}\s*\n\s*\{)/.test(head);
+export const isJsonLines = (head) => /^\s*(?:\x1e|\{.*\}[ \t\r]*\n\s*\{)/.test(head);
 
 /** One line of JSON Lines, or of a GeoJSON sequence, as the rest of a Row. */
 export function jsonLine(line) {

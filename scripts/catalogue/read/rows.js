@@ -38,6 +38,17 @@ async function* lineRows(input, readLine) {
   }
 }
 
+// JSON has no header, so only its end shows which columns it lacks.
+async function* checkedAtEnd(rows, columns) {
+  const names = new Set();
+  for await (const row of rows) {
+    for (const [name] of row.cells ?? []) names.add(name);
+    yield row;
+  }
+  if (names.size === 0) throw new CommandError('It holds no list of records.');
+  columns.requireAmong([...names]);
+}
+
 const geonamesLine = (line) => ({ cells: Object.entries(geonamesFields(line)) });
 
 /**
@@ -50,8 +61,8 @@ const geonamesLine = (line) => ({ cells: Object.entries(geonamesFields(line)) })
 export async function* readRows(path, columns, options) {
   try {
     const { head, text } = await peek(readText(path, options));
-    if (isJsonLines(head)) yield* lineRows(text, jsonLine);
-    else if (isJson(head)) yield* jsonRows(text);
+    if (isJsonLines(head)) yield* checkedAtEnd(lineRows(text, jsonLine), columns);
+    else if (isJson(head)) yield* checkedAtEnd(jsonRows(text), columns);
     else if (isGeonames(head)) yield* lineRows(text, geonamesLine);
     else yield* csvRows(text, head, columns);
   } catch (error) {

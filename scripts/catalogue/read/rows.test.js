@@ -42,6 +42,17 @@ const SAME_HOTEL = {
     fields: [{ name: 'NAME' }],
     features: [{ attributes: { NAME: name }, geometry: { x: lon, y: lat } }],
   }),
+  "a portal's grouped fields": json([{ basicData: { name }, geo_point_2d: { lon, lat } }]),
+  "a title beside its location's name": json([
+    { location: { name: 'Dinan', lat, lon }, title: name },
+  ]),
+  "SPARQL's results": json({
+    head: { vars: ['label'] },
+    results: {
+      bindings: [{ label: { value: name }, geo_lat: { value: lat }, geo_long: { value: lon } }],
+    },
+  }),
+  'HTML left in a name': CSV.replace(name, `<b>${name}</b>`),
   'a GeoNames dump': geonamesLine(1, name, 'HTL'),
 };
 
@@ -76,6 +87,41 @@ test('unknown columns are refused until options name them', async () => {
   const columns = { name: 'haus', latitude: 'Nord', longitude: 'OST' };
   assert.deepEqual(essentials(await readAs('hotels', text, { columns })), [HOTEL]);
   await assert.rejects(readAs('hotels', CSV, { columns: { stars: 'class' } }), /no column "class"/);
+});
+
+test('JSON is refused for the columns that it lacks, as CSV is', async () => {
+  await assert.rejects(
+    readAs('hotels', json([feature({ haus: name })])),
+    /known for: name\..*"properties.haus"/,
+  );
+  const columns = { stars: 'class' };
+  await assert.rejects(readAs('hotels', json([HOTEL]), { columns }), /no column "class"/);
+  await assert.rejects(readAs('hotels', json({ error: 'Busy' })), /no list of records/);
+});
+
+test('options tell apart columns that differ only in their brackets', async () => {
+  const text = `name,Axis (X),Axis (Y)\n${name},-2.25,48.5`;
+  const columns = { latitude: 'Axis (Y)', longitude: 'Axis (X)' };
+  assert.deepEqual(essentials(await readAs('hotels', text, { columns })), [HOTEL]);
+});
+
+test('swapped coordinates stop the import until options say which is which', async () => {
+  const table = (header, cells) => `name,${header}\n${`Inn,${cells}\n`.repeat(5)}`;
+  const [vienna, tokyo, outback] = ['48.21,16.37', '35.68,139.77', '-25.03,128.3'];
+  for (const text of [
+    table('x,y', vienna),
+    table('lon,lat', tokyo),
+    table('coords', '"[2.35, 48.86]"'),
+  ]) {
+    await assert.rejects(readAs('hotels', text), /Row 6: .* look swapped.*--lon-lat/);
+  }
+  for (const [text, columns] of [
+    [table('lat,lon', vienna)],
+    [table('lat,lon', outback)],
+    [table('x,y', vienna), { latitude: 'y', longitude: 'x' }],
+  ]) {
+    assert.equal((await readAs('hotels', text, { columns })).accepted, 5);
+  }
 });
 
 test('a bad row is rejected under its number in the sheet, and the others are kept', async () => {

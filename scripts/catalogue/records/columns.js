@@ -9,17 +9,23 @@ import { CommandError } from '../../lib/command.js';
  * @property {boolean} [many] Gathers `[folded name, value]` from every such column.
  */
 
-// Objects whose keys mean the same as they would outside them.
+// Objects whose keys mean the same as they would outside them. A location's name and id do not.
 const WRAPPERS =
-  /^(?:(?:properties|tags|fields|attributes|address|location|position|geo|geocode|geometry|coordinates|center|centre)[./](?=\D))+/i;
-const BLANK = /^\s*(?:-+|n\/?a|#n\/a|null|nan|\\N)?\s*$/i;
+  /^(?:(?:properties|tags|fields|attributes|basic\w*)[./](?=\D)|(?:address|position|center|centre|(?:geo|gps|coord|location)\w*)[./](?!\d|(?:name|id|value)$))+/i;
+const SPARQL_BOX = /\.value$/;
+const BLANK = /^(?:-+|n\/?a|#n\/a|null|nan|\\N)?$/i;
 
 const isBlank = (value) =>
-  value === null || value === undefined || (typeof value === 'string' && BLANK.test(value));
+  value === null || value === undefined || (typeof value === 'string' && BLANK.test(value.trim()));
 
 /** "Latitude (WGS84)" and "location.latitude" are both "latitude". */
 const foldColumn = (name) =>
-  foldText(name.replace(WRAPPERS, '').replace(/(?<=\S)\s*[([].*/s, '')).replaceAll(' ', '');
+  foldText(
+    name
+      .replace(WRAPPERS, '')
+      .replace(SPARQL_BOX, '')
+      .replace(/(?<=\S)\s*[([].*/s, ''),
+  ).replaceAll(' ', '');
 
 const quoted = (names) => names.map((name) => `"${name.slice(0, 40)}"`).join(', ');
 
@@ -44,6 +50,7 @@ export class Columns {
   #rank(field, column) {
     const { names = '', like } = this.#fields[field];
     const folded = foldColumn(column);
+    if (this.#chosen[field] === column) return -2;
     if (this.#chosen[field]) return foldColumn(this.#chosen[field]) === folded ? -1 : Infinity;
     const usual = names.split(/\s+/);
     if (folded && usual.includes(folded)) return usual.indexOf(folded);

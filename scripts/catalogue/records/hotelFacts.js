@@ -8,11 +8,17 @@ const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
 
 const numbersIn = (text) => (text.match(NUMBER) ?? []).map((n) => Number(n.replace(',', '.')));
 
+const STAR_COUNT =
+  /(?<![\d.,])(\d(?:[.,]\d+)?)[- ]?(?:[*★⭐星]|star|stern|sterre|stell|[eé]toile|estr|stjern|gwiazd|hvězd|звезд|성)/;
+// Other grades have numbers too, such as a flat's "3 llaves" or an inn's "2ª categoría".
+const BARE_COUNT = /^(\d(?:[.,]\d+)?) ?(?:$|[+/;,(-]|(?:s|sup|superior|l|gl|out of)\b)/;
+
 /** Stars from "4", "3,5", "4 étoiles", "4S", "****" or "Four Star"; null for anything else. */
 export function toStars(value) {
   const text = toText(value).toLowerCase();
+  const [, count] = STAR_COUNT.exec(text) ?? BARE_COUNT.exec(text) ?? [];
   const stars =
-    numbersIn(text)[0] ??
+    count?.replace(',', '.') ??
     text.match(/[*★⭐]/g)?.length ??
     NUMBER_WORDS.findIndex((word) => text.startsWith(word)) + 1;
   return stars >= 1 && stars <= 5 ? Math.round(stars * 2) / 2 : null;
@@ -28,7 +34,7 @@ export function toReviewScore(value) {
 
 /** The addresses of photos that a phone will load: https, and not a wiki's page about a photo. */
 export const toPhotoUrls = (value) =>
-  toList(value, /[,;| ]+(?=https?:)/)
+  toList(value, / ?[,;| ] ?(?=https?:)/)
     .filter((url) => url.startsWith('https://') && URL.canParse(url) && !url.includes('/wiki/'))
     .slice(0, MOST_PHOTOS);
 
@@ -66,7 +72,9 @@ export function toAmenities(list, flags = []) {
   const items = toList(list)
     .map(foldText)
     .filter((item) => !DENIED.test(item));
-  const affirmed = flags.filter(([, answer]) => YES.test(foldText(String(answer))));
+  const affirmed = flags.filter(
+    ([, answer]) => answer === true || YES.test(foldText(toText(answer))),
+  );
   return PATTERNS.filter(
     ({ inList, asColumn }) =>
       items.some((item) => inList.test(item)) || affirmed.some(([name]) => asColumn.test(name)),

@@ -1,6 +1,7 @@
 import { wktToGeoJSON } from 'betterknown';
 import * as v from 'valibot';
 import { middleOf } from '../derive/outlines.js';
+import { swapGuard } from './swapped.js';
 import { Rejection, toText } from './values.js';
 
 /** @type {Record<string, import('./columns.js').Field>} */
@@ -22,7 +23,7 @@ export const POSITION_FIELDS = {
   longitude: {
     option: 'lon',
     names: `longitude lon lng long longitud longitudine langengrad lange lengtegraad boylam долгота
-      経度 经度 경도 geolon geolng gpslon gpslng londd wgs84lon lonwgs84 xlong x pointx xcoord coordx`,
+      経度 经度 經度 경도 geolon geolong geolng gpslon gpslng londd wgs84lon lonwgs84 xlong x pointx xcoord coordx`,
     like: /^(?!.*latitud).*longitud/,
   },
   latLon: {
@@ -31,7 +32,7 @@ export const POSITION_FIELDS = {
   },
   lonLat: { option: 'lon-lat', names: 'lonlat lnglat longlat longitudelatitude' },
   pair: {
-    names: `coordinates coords coordonnees coordonneesgps coordenadas koordinaten geolocation
+    names: `coordinates coordinate coords coord coordonnees coordonneesgps coordenadas koordinaten geolocation
       geolocalisation gps geo position point location`,
   },
   ...GEOMETRY_FIELDS,
@@ -89,11 +90,11 @@ const DEGREES =
 /** Degrees from "48.85", "48,85", "2.35° W" or "48°51'24"N". */
 function toDegrees(value) {
   if (typeof value === 'number') return value;
-  const text = String(value).trim().replace(',', '.').replace(/[−–]/, '-');
+  const text = toText(value).replace(',', '.').replace(/[−–]/, '-');
   const plain = Number(text.normalize('NFKC'));
   if (text && Number.isFinite(plain)) return plain;
 
-  const match = DEGREES.exec(text);
+  const match = text.length < 40 && DEGREES.exec(text);
   if (!match) throw new Rejection('unreadable coordinates', value);
   const [, before = '', sign = '', degrees, minutes = 0, seconds = 0, after = ''] = match;
   const size = Number(degrees) + minutes / 60 + seconds / 3600;
@@ -105,7 +106,7 @@ function toPair(value) {
   // The bare comma comes last, as it may be a decimal mark.
   const splits = [';', ', ', ' ', ','].map((separator) => text.split(separator));
   const pair = Array.isArray(value) ? value : splits.find(({ length }) => length === 2);
-  if (!pair) throw new Rejection('unreadable coordinates', value);
+  if (!(pair?.length >= 2)) throw new Rejection('unreadable coordinates', value);
   return pair.slice(0, 2).map(toDegrees);
 }
 
@@ -121,7 +122,7 @@ function fromGeometry(value) {
 }
 
 function fromUnlabelledPair(value) {
-  if (value.type || /^\s*point/i.test(value)) return fromGeometry(value);
+  if (value.type || /^(?:point|\{)/i.test(toText(value))) return fromGeometry(value);
   // People write latitude first, and GeoJSON's lists have it last.
   return Array.isArray(value) ? toPair(value).reverse() : toPair(value);
 }
@@ -137,17 +138,28 @@ const READERS = [
 ];
 
 /**
- * A row's position, from the first of its POSITION_FIELDS that is in degrees: publishers often give
- * one in a national grid as well.
+ * Reads one file's positions, each from the first of a row's POSITION_FIELDS that is in degrees:
+ * publishers often give one in a national grid as well.
+ * @param {Record<string, string>} [columns] Those that options name, whose order is then trusted.
+ * @returns {(values: object) => { lat: number, lon: number }}
  */
-export function toPosition(values) {
-  let offGlobe;
-  for (const read of READERS) {
-    const [lat, lon] = read(values) || [0, 0];
-    // 0, 0 is also what a failed geocoder leaves behind.
-    if (lat === 0 && lon === 0) continue;
-    if (isOnGlobe([lon, lat])) return { lat, lon };
-    offGlobe = `${lat}, ${lon}`;
-  }
-  throw new Rejection(offGlobe ? OFF_THE_GLOBE : 'no coordinates', offGlobe);
+export function positionReader(columns = {}) {
+  const isChosen = Object.keys(POSITION_FIELDS).some((field) => columns[field]);
+  const guard = isChosen ? null : swapGuard();
+  return (values) => {
+    let offGlobe;
+    for (const read of READERS) {
+      const [lat, lon] = read(values) || [0, 0];
+      // 0, 0 is also what a failed geocoder leaves behind.
+      if (lat === 0 && lon === 0) continue;
+      if (isOnGlobe([lon, lat])) {
+        guard?.(lat, lon);
+        return { lat, lon };
+      }
+      offGlobe = [lat, lon];
+    }
+    if (!offGlobe) throw new Rejection('no coordinates');
+    guard?.(...offGlobe);
+    throw new Rejection(OFF_THE_GLOBE, offGlobe.join(', '));
+  };
 }

@@ -25,6 +25,7 @@ export async function* readRecords(kind, path, options, tally) {
       if (!(error instanceof Rejection)) throw error;
       tally.reject({ row, ...error });
     }
+    tally.first ??= records[0];
     for (const record of records) yield Object.assign(record, { row });
   }
 }

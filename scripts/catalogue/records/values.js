@@ -6,7 +6,7 @@ export class Rejection {
   /** @param {string} reason The same for every row with this fault. @param {unknown} [value] */
   constructor(reason, value) {
     this.reason = reason;
-    this.value = value === undefined ? undefined : String(value).slice(0, 80);
+    this.value = toText(value).slice(0, 80) || undefined;
   }
 }
 
@@ -20,6 +20,7 @@ export function toText(value) {
   if (ALREADY_TIDY.test(value)) return value;
   const line = value
     .toWellFormed()
+    .replace(/<\/?(?:b|i|em|strong|p|br|span)\b[^<>]*>/gi, ' ')
     .replace(/&(?:amp|quot|apos|#39|nbsp);/g, (entity) => ENTITIES[entity])
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim();
@@ -40,7 +41,7 @@ export const toList = (value, separator = /[,;|]/) =>
   (Array.isArray(value) ? value : toText(value).split(separator)).map(toText).filter(Boolean);
 
 /** An id, without the ".0" that data tools add to whole numbers. */
-export const toId = (value) => toText(value).replace(/^(\d+)\.0$/, '$1');
+export const toId = (value) => toText(value).replace(/^(\d+)\.0+$/, '$1');
 
 /**
  * Reads one file's numbers, which may group their thousands. Unless `decimal` gives the mark, the
