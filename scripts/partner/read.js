@@ -2,6 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { minorDigits, toMajor } from '@roomwren/rules/money';
 import { offerGate } from '../../supabase/functions/_shared/sources/admit.js';
+import {
+  findReply,
+  remarksOf,
+} from '../../supabase/functions/_shared/sources/openTravel/listings.js';
 import { plainLine } from '../../supabase/functions/_shared/sources/plainLine.js';
 import { SourceError } from '../../supabase/functions/_shared/sources/request.js';
 import { PROTOCOLS } from '../../supabase/functions/_shared/sources/search.js';
@@ -34,11 +38,14 @@ const namesOf = ({ hotelId, room, plan = '' }) => ({
   plan: plainLine(plan),
 });
 
+const whyEmpty = (xml) => ['The reply has no RoomStay', ...remarksOf(findReply(xml))].join(': ');
+
 /** What a search would make of a reply, in either protocol, had it come when it was saved. */
 export function readReply(text, options) {
   const skipped = [];
   const onSkip = (reason, offer) => skipped.push({ ...namesOf(offer), reason });
-  const { read } = /^\s*</.test(text) ? PROTOCOLS.opentravel : PROTOCOLS.json;
+  const isXml = /^\s*</.test(text);
+  const { read } = isXml ? PROTOCOLS.opentravel : PROTOCOLS.json;
   const stated = read(text, { source: {}, query: stayFrom(options), onSkip });
 
   const stay = stayFrom({ checkIn: ANY_DAY, rooms: 1, guests: 2, ...options });
@@ -55,10 +62,11 @@ export function readReply(text, options) {
       notes: offer.notes ?? [],
     })),
   );
-  return { offers, skipped };
+  const isEmpty = isXml && offers.length + skipped.length === 0;
+  return { offers, skipped, ...(isEmpty && { reason: whyEmpty(text) }) };
 }
 
-function print({ offers, skipped }) {
+function print({ offers, skipped, reason: whyNone }) {
   const money = (minor, currency) =>
     `${toMajor(minor, currency).toFixed(minorDigits(currency))} ${currency}`;
   if (offers.length > 0) {
@@ -78,6 +86,7 @@ function print({ offers, skipped }) {
   }
   for (const { hotelCode, room, reason } of skipped)
     console.log(`Skipped ${hotelCode} "${room}": ${reason}.`);
+  if (whyNone) console.log(whyNone);
   console.log(`Offers: ${offers.length} read, ${skipped.length} skipped.`);
 }
 

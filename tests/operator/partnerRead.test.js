@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { toMinor } from '@roomwren/rules/money';
 import { operatorCommand } from '../support/command.js';
-import { oneOffer } from '../support/openTravel.js';
+import { availability, oneOffer } from '../support/openTravel.js';
 import { statedOffer } from '../support/partner.js';
 import { NEEDS_PUBLIC_DATA, publicFile } from '../support/publicData.js';
 
@@ -50,6 +50,15 @@ test('a saved reply is read in the encoding that it has', async () => {
   for (const { offers } of await Promise.all([read('wide.xml'), read('old.xml')])) {
     assert.deepEqual(offers.map(essentials), [['H1', 'Supérieure', 30000, 'EUR']]);
   }
+});
+
+test("a reply with no offers says why, in the source's words", async () => {
+  const warning = '<Warnings><Warning Code="322" ShortText="Closed for winter"/></Warnings>';
+  writeFileSync(join(folder, 'empty.xml'), availability('', warning));
+  assert.equal(
+    (await read('empty.xml')).reason,
+    'The reply has no RoomStay: 322 Closed for winter',
+  );
 });
 
 test('a saved JSON reply is totalled for the given stay, with a reason for each skip', async () => {

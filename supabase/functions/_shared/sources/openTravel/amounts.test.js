@@ -7,6 +7,12 @@ const rate = (inner, attributes = '') => `<Rates><Rate ${attributes}>${inner}</R
 const days = (from, to) => `EffectiveDate="2030-05-0${from}" ExpireDate="2030-05-0${to}"`;
 const taxed = (attributes, tax) => money('Total', attributes, `<Taxes><Tax ${tax}/></Taxes>`);
 const fee = (attributes) => rate(`<Fees><Fee ${attributes}/></Fees>`);
+const feeOnEachRate = (unit) =>
+  [days(1, 3), days(3, 4)]
+    .map((period) =>
+      rate(`${base(100)}<Fees><Fee Amount="20" ChargeUnit="${unit}"/></Fees>`, period),
+    )
+    .join('');
 
 for (const [name, roomRate, amount] of [
   ['a stated total, before nightly rates', rate(base(90)) + total(300), 30000],
@@ -39,6 +45,27 @@ for (const [name, roomRate, amount] of [
     money('Total', 'AmountBeforeTax="272.73" AmountAfterTax="300" DecimalPlaces="2"'),
     30000,
   ],
+  [
+    'a tax for each guest and night',
+    taxed('AmountBeforeTax="300"', 'Amount="2" ChargeUnit="21"'),
+    31200,
+  ],
+  [
+    'a total whose nightly tax is already multiplied',
+    taxed(
+      'AmountBeforeTax="300" AmountAfterTax="330"',
+      'Type="Exclusive" Amount="30" ChargeUnit="19"',
+    ),
+    33000,
+  ],
+  [
+    'a nightly amount with a tax for the stay',
+    rate(
+      money('Base', 'AmountBeforeTax="100"', '<Taxes><Tax Amount="9" ChargeUnit="18"/></Taxes>'),
+    ),
+    30900,
+  ],
+  ['a marked-up total', money('Total', 'AmountAfterTax="300" AmountIncludingMarkup="330"'), 33000],
   ['a tax amount on top', taxed('AmountBeforeTax="300"', 'Amount="21"'), 32100],
   [
     'a tax percentage on top',
@@ -49,6 +76,9 @@ for (const [name, roomRate, amount] of [
   test(`three nights are priced from ${name}`, () =>
     assert.equal(readOne({ roomRate }).amount, amount));
 }
+
+test("a lone offer costs its RoomStay's total, where that is more than its own", () =>
+  assert.equal(readOne({ roomRate: total(300), roomStay: total(345) }).amount, 34500));
 
 test("amounts are in each currency's own minor unit", () => {
   const amountIn = (currency, text) =>
@@ -63,9 +93,28 @@ for (const [name, roomRate, reason] of [
   ['only a price before tax', money('Total', 'AmountBeforeTax="300"'), /after tax/],
   ['an amount with a comma', total('1,200'), /after tax/],
   [
-    'a tax for each guest',
-    taxed('AmountBeforeTax="300"', 'Amount="2" ChargeUnit="21"'),
-    /after tax/,
+    'a nightly charge that its total holds only once',
+    taxed(
+      'AmountBeforeTax="300" AmountAfterTax="342"',
+      'Type="Exclusive" Amount="30" ChargeUnit="19"',
+    ),
+    /tax that its total lacks/,
+  ],
+  [
+    'a percentage outside its total',
+    taxed('AmountBeforeTax="300" AmountAfterTax="300"', 'Type="Exclusive" Percent="7"'),
+    /tax that its total lacks/,
+  ],
+  [
+    'a tax to add in another currency',
+    taxed('AmountBeforeTax="300"', 'Amount="9" CurrencyCode="USD"'),
+    /currencies/,
+  ],
+  ['a rate for fewer guests', rate(base(100), 'MaxGuestApplicable="1"'), /supplements/],
+  [
+    'charges beside its base',
+    rate(`${base(100)}<AdditionalCharges AmountAfterTax="15"/>`),
+    /supplements/,
   ],
   [
     'a tax outside its total',
@@ -96,6 +145,14 @@ for (const [name, roomRate, due] of [
   ['for each night', fee('Type="Exclusive" Amount="20" ChargeUnit="19"') + total(300), 6000],
   ['for each guest and night', fee('Amount="2" ChargeUnit="21"') + total(300), 1200],
   ['for the stay', fee('Amount="20" ChargeFrequency="12"') + total(300), 2000],
+  ['on each rate, by the night', feeOnEachRate(19), 6000],
+  ['on each rate, for the stay', feeOnEachRate(18), 2000],
+  [
+    'that an extension lists as a tax collected there',
+    `${total(300)}<TPA_Extensions><Taxes><Tax Amount="5" ChargeUnit="20" WhenCollected="On property"/>
+      <Tax Amount="30" WhenCollected="At time of booking"/></Taxes></TPA_Extensions>`,
+    1000,
+  ],
   ['that is inclusive', fee('Type="Inclusive" Amount="20"') + total(300), 0],
   ['that is optional', fee('MandatoryInd="false" Amount="20"') + total(300), 0],
   [

@@ -21,8 +21,10 @@ import { all, attribute, descendants, first, linesOf, readXml } from './xml.js';
 const ROOM_KEYS = ['RoomID', 'RoomTypeCode', 'RoomType', 'InvBlockCode'];
 const PLAN_KEYS = ['RatePlanID', 'RatePlanCode', 'BookingCode', 'RatePlanName'];
 
-// OpenTravel's error codes for "no availability", "no hotels found" and "no rooms for the dates".
-const NO_ROOMS = ['322', '424', '427'];
+// OpenTravel's error codes for the ways of having no room, rate or hotel for the stay.
+const NO_ROOMS = ['28', '132', '263', '322', '424', '427', '437'];
+const BESIDE_OFFERS =
+  /^(pos|success|warnings|errors|profiles|hotelstays|services|areas|criteria|currencyconversions|rebateprograms|tpa_extensions)$/;
 
 // What some systems put in a description's Name in place of the room's.
 const LABEL = /^(room ?)?(short|long|full)? ?(name|text|desc|description)?$/i;
@@ -31,10 +33,14 @@ const ROOM_WORD = /\b(room|suite|studio|apartment|beds?|king|queen|twin|double|s
 const valuesOf = (node, keys) => keys.map((key) => attribute(node, key));
 const named = (root, name) => descendants(root).find((node) => node.name === name);
 
-function refusal(node) {
-  const words = [...valuesOf(node, ['Code', 'ShortText', 'ErrorMessage']), ...linesOf(node)];
-  return new SourceError('refused', `The source reports an error: ${plainLine(words.join(' '))}`);
-}
+const messageOf = (node) =>
+  plainLine([...valuesOf(node, ['Code', 'ShortText', 'ErrorMessage']), ...linesOf(node)].join(' '));
+const refusal = (node) =>
+  new SourceError('refused', `The source reports an error: ${messageOf(node)}`);
+
+/** A reply's errors and warnings, in the source's words. */
+export const remarksOf = (reply) =>
+  [...all(reply, 'Errors/Error'), ...all(reply, 'Warnings/Warning')].map(messageOf).filter(Boolean);
 
 /** The OTA_HotelAvailRS in a document, plain or in SOAP. */
 export function findReply(text) {
@@ -117,6 +123,13 @@ export function* listingsOf(reply) {
     (node) => !NO_ROOMS.includes(attribute(node, 'Code')),
   );
   if (error) throw refusal(error);
+  const stranger = reply.children.find(({ name }) => !BESIDE_OFFERS.test(name));
+  if (stranger && !first(reply, 'RoomStays')) {
+    throw new SourceError(
+      'malformed',
+      `The reply has <${plainLine(stranger.name)}> in place of RoomStays. Only the standard form, of 2003 or later, is read.`,
+    );
+  }
   if (!['Success', 'RoomStays', 'Errors'].some((name) => first(reply, name))) {
     throw new SourceError('malformed', 'The reply has no Success, RoomStays or Errors.');
   }

@@ -131,6 +131,15 @@ test('errors and faults fail the source, but "no availability" is an answer', ()
   });
 });
 
+test('a reply in another dialect is refused by name, and one that lists only hotels is empty', () => {
+  const holding = (part) => `<OTA_HotelAvailRS><Success/><${part}/></OTA_HotelAvailRS>`;
+  assert.throws(() => readOffers(holding('SummaryResponse')), {
+    code: 'malformed',
+    message: /<summaryresponse> in place of RoomStays.*2003/,
+  });
+  assert.deepEqual(readOffers(holding('HotelStays')), { offers: [], skipped: [] });
+});
+
 test('broken, foreign and outsize documents are refused', () => {
   for (const xml of ['', oneOffer().slice(0, -30), '<html></html>', '<OTA_HotelAvailRS/>']) {
     assert.throws(() => readOffers(xml), { code: 'malformed' });

@@ -22,6 +22,9 @@ test('an offer is skipped where its text names a mandatory charge that its amoun
     'City tax: EUR 2 excluded.',
     'Payable at the hotel: local tax EUR 45',
     'Taxe de séjour non incluse.',
+    'Taxe de séjour à régler sur place.',
+    'Kurtaxe vor Ort zu zahlen.',
+    'Eco-tax of EUR 3 on arrival.',
     'Taxes and Fees Payable at Hotel: EUR 12.65',
     'Rates are subject to a 10% service charge.',
   ]) {
@@ -51,9 +54,34 @@ test('a charge that the amounts itemise does not count', () => {
   assert.equal(saying(text, named).amount, 30000);
 });
 
-test('a flat local tax under 1% of a taxed total is taken to be within it, with a note', () => {
-  assert.match(
-    saying('You will pay at the property: City tax: EUR 2.0').notes[0],
-    /small city tax/,
-  );
+test('small print is found in attributes, in a tax with no amount, and across wrapped lines', () => {
+  const notice = '<Taxes><Tax Code="12"><Text>RESORT FEE 25 DAILY</Text></Tax></Taxes>';
+  assert.match(saying('', notice), /mentions a charge/);
+  for (const ratePlan of [
+    '<Policy Text="A resort fee applies"/>',
+    '<Text>FLEXIBLE RATE WITH BREAKFAST AND WIFI FOR TWO - CITY TAX</Text><Text>NOT INCLUDED</Text>',
+  ]) {
+    assert.match(readOne({ ratePlan }), /mentions a charge/);
+  }
+});
+
+test('"taxes not included" counts only where the total has no tax in it', () => {
+  const roomRate = money('Total', 'AmountBeforeTax="300" AmountAfterTax="300"');
+  assert.match(readOne({ roomRate, ratePlan: 'Taxes not included' }), /mentions a charge/);
+  assert.equal(saying('Taxes not included').amount, 30000);
+});
+
+test('only a small flat tax is taken to be within a line for "taxes and fees", with a note', () => {
+  const undivided = '<Taxes><Tax Amount="30"><Text>Taxes and fees</Text></Tax></Taxes>';
+  const owing = (charge, taxes) => saying(`You will pay at the property: ${charge}`, taxes);
+  assert.match(owing('City tax: EUR 2.0', undivided).notes[0], /small city tax/);
+  assert.match(owing('City tax: EUR 2.0'), /mentions a charge/);
+  for (const charge of [
+    'City tax: EUR 4',
+    'City tax: EUR 2 pppn',
+    'City tax: KWD 2',
+    'Service fee: EUR 2',
+  ]) {
+    assert.match(owing(charge, undivided), /mentions a charge/, charge);
+  }
 });

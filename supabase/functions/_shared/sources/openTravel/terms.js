@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz';
-import { all, attribute, first, isFalse, isTrue, linesOf } from './xml.js';
+import { all, attribute, first, isFalse, isTrue, wordsOf } from './xml.js';
 
 const MINUTE_MS = 60_000;
 const HOURS = new Map([
@@ -11,8 +11,12 @@ const HOURS = new Map([
 const EARLIEST_ZONE = 'Pacific/Kiritimati';
 
 const DATE_TIME = /^(2\d{3}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d)?)(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
-const NO_REFUND = /\b(non|not|no)[- ]?(refund|cancell?able)/i;
-const NOT_FOR_SALE = /^(close|noavail|notavail|unavail|onrequest|soldout|waitlist)/i;
+const NO_REFUND =
+  /\b(non|not|no|n[aã]o|nicht)[- _]?(refund|ref\b|cancell?able|re[ei]?mbo[lu]|rimbors|erstatt|stornier)/i;
+const NOT_FOR_SALE =
+  /^close|closed|^(no|not|un)avail|onrequest|soldout|waitlist|^(los_)?restricted|^unable|notexist/i;
+// The day of arrival has ended in every zone this long after it began in UTC.
+const ARRIVAL_DAY_MS = 36 * 60 * MINUTE_MS;
 
 // OpenTravel's Meal Plan Type codes, the fullest board first.
 const MEAL_CODES = {
@@ -25,11 +29,16 @@ const MEAL_CODES = {
 /** Whether a listing can be booked now, as against closed or on request. */
 export function isForSale({ roomStay, plans, roomRates }) {
   const nodes = [roomStay, ...plans, ...roomRates];
-  const isClosed = (node, name) => NOT_FOR_SALE.test(attribute(node, name));
+  const statuses = [
+    ...nodes.flatMap((node) => [
+      attribute(node, 'AvailabilityStatus'),
+      attribute(node, 'RateIndicator'),
+    ]),
+    ...all(plans, 'RestrictionStatus').map((node) => attribute(node, 'Status')),
+  ];
   return (
-    !nodes.some(
-      (node) => isClosed(node, 'AvailabilityStatus') || isFalse(node, 'AvailableIndicator'),
-    ) && !all(plans, 'RestrictionStatus').some((node) => isClosed(node, 'Status'))
+    !statuses.some((status) => NOT_FOR_SALE.test(status)) &&
+    !nodes.some((node) => isFalse(node, 'AvailableIndicator'))
   );
 }
 
@@ -64,7 +73,8 @@ function instantOf(text, zoneOf) {
 function startOf(penalty, { checkIn }, zoneOf) {
   const deadline = first(penalty, 'Deadline');
   const absolute = attribute(deadline, 'AbsoluteDeadline');
-  if (absolute) return instantOf(absolute, zoneOf);
+  // A bare time of day goes with an offset.
+  if (absolute && !/^\d\d:/.test(absolute)) return instantOf(absolute, zoneOf);
   if (/^after/i.test(attribute(deadline, 'OffsetDropTime'))) return NaN;
   const unit = HOURS.get(attribute(deadline, 'OffsetTimeUnit')?.toLowerCase());
   const hours = unit * attribute(deadline, 'OffsetUnitMultiplier');
@@ -72,18 +82,16 @@ function startOf(penalty, { checkIn }, zoneOf) {
   return hours >= 0 ? instantOf(checkIn, zoneOf) - hours * 60 * MINUTE_MS : NaN;
 }
 
-function saysNoRefund({ plans, roomRates, rates }, penalties) {
+function saysNoRefund({ rooms, plans, roomRates, rates }, penalties) {
   const descriptions = [
+    ...all(rooms, 'RoomDescription'),
     ...all(plans, 'RatePlanDescription'),
     ...all(roomRates, 'RoomRateDescription'),
     ...all(rates[0].node, 'RateDescription'),
   ];
   const words = [
-    ...plans.flatMap((plan) => [attribute(plan, 'RatePlanType'), attribute(plan, 'RatePlanName')]),
-    ...[...descriptions, ...penalties].flatMap((node) => [
-      attribute(node, 'Name'),
-      ...linesOf(node),
-    ]),
+    ...plans.flatMap((plan) => wordsOf(plan, () => true)),
+    ...[...descriptions, ...penalties].flatMap((node) => wordsOf(node)),
   ];
   const deposits = all(rates[0].node, 'PaymentPolicies/GuaranteePayment');
   return (
@@ -107,7 +115,10 @@ const setsTerms = (penalty) =>
  */
 export function cancelUntilOf(listing, stay, note) {
   const penalties = [
-    ...all([listing.roomStay, ...listing.plans], 'CancelPenalties/CancelPenalty'),
+    ...all(
+      [listing.roomStay, ...listing.plans, ...listing.roomRates],
+      'CancelPenalties/CancelPenalty',
+    ),
     ...all(
       listing.rates.map(({ node }) => node),
       'CancelPolicies/CancelPenalty',
@@ -121,7 +132,8 @@ export function cancelUntilOf(listing, stay, note) {
   }
   const starts = penalties.filter(setsTerms).map((penalty) => startOf(penalty, stay, zoneOf));
   const deadline = new Date(starts.reduce((a, b) => Math.min(a, b), Infinity));
-  if (listing.plans.length <= 1 && deadline.getTime() > 0) return deadline.toISOString();
+  const isCredible = deadline > 0 && !(deadline > Date.parse(stay.checkIn) + ARRIVAL_DAY_MS);
+  if (listing.plans.length <= 1 && isCredible) return deadline.toISOString();
   note('it gives no certain deadline, so it counts as non-refundable');
   return null;
 }

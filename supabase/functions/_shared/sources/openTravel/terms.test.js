@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readOne, STAY } from '../../../../../tests/support/openTravel.js';
+import { oneOffer, readOffers, readOne, STAY } from '../../../../../tests/support/openTravel.js';
 
 const penalty = (inner, attributes = '') =>
   `<CancelPenalties><CancelPenalty ${attributes}>${inner}</CancelPenalty></CancelPenalties>`;
@@ -15,6 +15,13 @@ for (const [name, ratePlan, deadline] of [
   ["the hotel's time", penalty(DEADLINE), '2030-04-29T09:00'],
   ['the start of a bare day', penalty(at('2030-04-29')), '2030-04-28T15:00'],
   ['days before arrival', penalty(offset(2, 'Day')), '2030-04-28T15:00'],
+  [
+    'an offset beside a time of day',
+    penalty(
+      '<Deadline AbsoluteDeadline="18:00:00" OffsetUnitMultiplier="2" OffsetTimeUnit="Day"/>',
+    ),
+    '2030-04-28T15:00',
+  ],
   [
     'the first of several',
     penalty(offset(24, 'Hour')) + penalty(offset(72, 'Hour')),
@@ -39,6 +46,12 @@ for (const [name, ratePlan] of [
   ],
   ['a penalty with no start', penalty(DEADLINE) + penalty('<AmountPercent Percent="20"/>')],
   ['a deadline counted from booking', penalty(offset(1, 'Day', 'AfterBooking'))],
+  ['a deadline after arrival', penalty(at('2099-12-31'))],
+  [
+    'a name that denies it in Spanish',
+    `${penalty(DEADLINE)}<RatePlanDescription Name="No reembolsable"/>`,
+  ],
+  ['a policy code that denies it', penalty(DEADLINE, 'PolicyCode="NONREF"')],
   ['a deadline that is no date', penalty(at('soon'))],
 ]) {
   test(`an offer with ${name} is non-refundable`, () =>
@@ -66,6 +79,14 @@ test('meals are read from flags and from codes', () => {
   }
 });
 
-test('an offer that is on request is skipped', () => {
+test('an offer that is closed or on request is skipped', () => {
   assert.match(inTokyo('<RestrictionStatus Status="OnRequest"/>'), /on request/);
+  for (const status of [
+    'RateIndicator="OnRequest"',
+    'AvailabilityStatus="RoomTypeClosed"',
+    'AvailabilityStatus="LOS_Restricted"',
+  ]) {
+    const { skipped } = readOffers(oneOffer().replace('<RatePlan ', `<RatePlan ${status} `));
+    assert.match(skipped[0], /closed or on request/);
+  }
 });

@@ -9,6 +9,9 @@ import { refuseDense, SourceError } from '../request.js';
 
 const PARTS = /[<=]|&(?!#?\w{1,10};)/g;
 const CDATA_OR_BARE_AMPERSAND = /<!\[CDATA\[.*?(?:\]\]>|$)|&(?!#?\w{1,10};)/gs;
+const WORDY_ATTRIBUTES = new Set(
+  'name text description rateplanname rateplantype policycode'.split(' '),
+);
 
 const plainName = (name) => name.slice(name.indexOf(':') + 1).toLowerCase();
 
@@ -74,16 +77,24 @@ export function descendants(node, skips = () => false, found = []) {
   return found;
 }
 
+const lineOf = ({ text }) =>
+  text
+    .replace(/<[^<>]*>/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+
 /** Each piece of text within a node, with any HTML tags taken out. */
-export const linesOf = (node, skips) =>
-  descendants(node, skips)
-    .map(({ text }) =>
-      text
-        .replace(/<[^<>]*>/g, ' ')
-        .replace(/\s+/g, ' ')
-        .trim(),
-    )
-    .filter(Boolean);
+export const linesOf = (node, skips) => descendants(node, skips).map(lineOf).filter(Boolean);
+
+/** As {@link linesOf}, with the words that some systems put in attributes. */
+export function wordsOf(node, skips) {
+  const words = [];
+  for (const part of descendants(node, skips)) {
+    for (const [name, value] of part.attributes) if (WORDY_ATTRIBUTES.has(name)) words.push(value);
+    words.push(lineOf(part));
+  }
+  return words.filter(Boolean);
+}
 
 export const escapeXml = (value) =>
   String(value).replace(/[<>&"']/g, (character) => `&#${character.charCodeAt(0)};`);
