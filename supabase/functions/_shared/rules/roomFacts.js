@@ -1,5 +1,14 @@
-import { ACCESS_AIDS, BED_SIZES, BUILDINGS, LOOSE_BEDS, VIEW_EXTENTS } from './roomVocabulary.js';
-import { KNOWN_WORDS, plainWording } from './roomWords.js';
+import {
+  ACCESS_AIDS,
+  BED_SIZES,
+  BUILDINGS,
+  CLASSES,
+  KINDS,
+  LOOSE_BEDS,
+  SIGHTS,
+  VIEW_EXTENTS,
+} from './roomVocabulary.js';
+import { hasAny, KNOWN_WORDS, plainWording, statedSize } from './roomWords.js';
 
 /**
  * What a seller's name says about a room. What it leaves unsaid is empty.
@@ -9,20 +18,20 @@ import { KNOWN_WORDS, plainWording } from './roomWords.js';
  * @property {string} unbracketed The same, without what stands in brackets.
  * @property {string[]} words Its class, kind, features and any words that we do not know.
  * @property {string} aside An unknown word that is only a remark in brackets.
- * @property {string} beds "1 queen+1 single", a choice ("king|queen"), or a loose "double" or "twin".
+ * @property {string} beds "1 queen+1 single", a choice ("king|queen"), or a key of LOOSE_BEDS.
  * @property {string[]} soldAs "double" or "twin" where it is called one, whatever its beds.
  * @property {string} sofa A sofa bed's size, or "any".
  * @property {number} bedrooms
  * @property {string[]} views What it looks on to, or "any".
  * @property {string} viewName The unknown word in "with Pacific ocean view", which may be left out.
  * @property {string[]} aids How an accessible room is equipped.
+ * @property {number | ''} area In square metres.
+ * @property {number | ''} sleeps
  */
 
-// Past this a name is a description, and reading on would only cost time.
-const MOST_CHARS = 300;
 const BRACKETS = /\([^()]*\)/g;
 const LINKS = ['and', 'or', 'with', 'of', 'to', ','];
-const SAYS_NOTHING = [...LINKS, 'room', 'standard', 'bed', 'beds', 'bedroom', 'view', ''];
+const SAYS_NOTHING = [...LINKS, 'room', 'guest', 'standard', 'bed', 'beds', 'bedroom', 'view', ''];
 
 const anyOf = (words) => `(?:${[...words].join('|')})`;
 const pattern = (source) => new RegExp(` ${source}(?= )`, 'g');
@@ -38,11 +47,13 @@ const PATTERNS = {
   bedChoice: pattern(`${ONE_BED}(?: room)?(?: or ${ONE_BED})+`),
   bed: pattern(`(?:(\\d) )?(${SIZE})(?: (beds?))?`),
   bedCount: pattern('([12]) beds?'),
+  largeBed: pattern('large-bed'),
   viewOf: pattern(`((?:${EXTENT} )?)view of((?: (?:or |and )?${OWN_WORD})+(?: tower)?)`),
   viewName: new RegExp(` (?:room|with|,) (${OWN_WORD}) ${OWN_WORD} view `),
   view: pattern(
     `((?:${EXTENT} )?)((?:${OWN_WORD} (?:or|and) )?${OWN_WORD}(?: tower)?)( side)? view`,
   ),
+  bareView: pattern(`(${EXTENT}) view`),
 };
 
 const unique = (items) => [...new Set(items)];
@@ -65,37 +76,54 @@ function readBeds(take) {
     .filter((size) => size !== 'single' && !soldAs.includes(size))
     .map((size) => `1 ${size}`);
   const offered = choice?.[0].replace(/single/g, 'twin') ?? '';
+  // To a wholesaler, "twin beds" are any two beds and a "full double bed" is any one bed for two.
+  const isAnyTwo =
+    counted.length === 1 &&
+    mentions.some(({ count, size, noun }) => !count && size === 'twin' && noun);
+  const [largeBed] = take(PATTERNS.largeBed);
   const beds =
     BED_SIZES.filter((size) => offered.includes(size)).join('|') ||
+    (isAnyTwo && !largeBed && 'twin') ||
     unique(counted.length ? counted : named)
       .sort()
       .join('+') ||
+    (largeBed && 'large-bed') ||
     unique(soldAs).sort().join('|');
   return { beds, soldAs, isSingle: called.includes('single') || beds === '1 single' };
 }
 
-const readViews = (take) =>
-  [...take(PATTERNS.viewOf), ...take(PATTERNS.view)].flatMap(([, extent, sights, side]) =>
-    sights
-      .trim()
-      .split(/ (?:or|and) /)
-      .map((sight) => (side ? 'side ' : extent) + sight),
+function readViews(take) {
+  const mentions = [...take(PATTERNS.viewOf), ...take(PATTERNS.view)].map(
+    ([, extent, sights, side]) => ({ extent: side ? 'side ' : extent, sights: sights.trim() }),
   );
+  const extents = take(PATTERNS.bareView).map(([, extent]) => extent);
+  // "Lake View King, lake and hill views" only enlarges on the view in its name.
+  const isNew = ({ sights }, at) => at === 0 || !sights.split(' ').includes(mentions[0].sights);
+  const views = mentions
+    .filter((mention, at) => isNew(mention, at) || mention.extent !== mentions[0].extent)
+    .flatMap(({ extent, sights }) =>
+      sights.split(' or ').map((both) => extent + both.split(' and ').sort().join(' and ')),
+    );
+  return [...views, ...extents];
+}
 
 // "Luxury Room (Prestige)" is "Luxury Room" elsewhere. More words than one name a place in the
-// hotel, as a tower or a floor does, and no seller leaves that out.
+// hotel, as a tower or a floor does, and no seller leaves that out. Nor does any leave out the one
+// word that tells "Suite (Picasso)" from the hotel's other suites.
 function readAside(words, unbracketed) {
   const outside = unbracketed.split(' ');
   const inside = words.filter((word) => !KNOWN_WORDS.has(word) && !outside.includes(word));
-  const isPlace = words.some((word) => word === 'floor' || BUILDINGS.includes(word));
-  return !isPlace && /^[a-z]+$/.test(inside.join(' ')) ? inside[0] : '';
+  const isPlace = hasAny(words, ['floor', ...BUILDINGS]);
+  const isName = hasAny(words, KINDS) && !hasAny(outside, CLASSES);
+  const isRemark = !isPlace && !isName && !SIGHTS.includes(inside[0]);
+  return isRemark && /^[a-z]+$/.test(inside.join(' ')) ? inside[0] : '';
 }
 
 /** @returns {RoomFacts} */
 export function readRoom(name) {
-  const start = name.slice(0, MOST_CHARS);
-  const wording = plainWording(start);
-  const unbracketed = start.includes('(') ? plainWording(start.replace(BRACKETS, ',')) : wording;
+  // "Non-refundable rate" names no room, so it must not pass for the standard one.
+  const wording = plainWording(name) || 'unspecified';
+  const unbracketed = name.includes('(') ? plainWording(name.replace(BRACKETS, ',')) : wording;
   let rest = ` ${wording} `.replace(/ (?:no|without) (?!,)/g, ' no-');
   const take = (wanted) => {
     const found = [...rest.matchAll(wanted)];
@@ -123,12 +151,13 @@ export function readRoom(name) {
     unbracketed,
     words,
     aside: readAside(words, unbracketed),
-    beds,
+    beds: bedrooms > 1 && beds in LOOSE_BEDS ? '' : beds,
     soldAs,
     sofa: sofas.find(Boolean) ?? (sofas.length ? 'any' : ''),
     bedrooms,
     views: views.length === 0 && left.includes('view') ? ['any'] : views,
     viewName,
     aids,
+    ...statedSize(name),
   };
 }

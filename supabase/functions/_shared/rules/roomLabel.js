@@ -1,5 +1,13 @@
-import { BUILDINGS, FEATURES, KINDS, SIGHTS, VIEW_EXTENTS } from './roomVocabulary.js';
-import { KNOWN_WORDS } from './roomWords.js';
+import {
+  BUILDINGS,
+  DWELLINGS,
+  FEATURES,
+  KINDS,
+  PARTY_SIZES,
+  SIGHTS,
+  VIEW_EXTENTS,
+} from './roomVocabulary.js';
+import { KNOWN_WORDS, plainWording } from './roomWords.js';
 import { foldText } from './text.js';
 
 // Beds that read well inside a title. Any others are spelt out after it.
@@ -10,11 +18,12 @@ const BED_TITLES = {
   '2 single': 'twin',
   double: 'double',
   twin: 'twin',
+  'large-bed': 'double',
 };
-const PARTY_SIZES = ['single', 'triple', 'quadruple'];
-const COMMON_VIEW_WORDS = ['or', ...SIGHTS, ...VIEW_EXTENTS];
+const LONGEST_TITLE = 5;
+const COMMON_VIEW_WORDS = ['or', 'and', ...SIGHTS, ...VIEW_EXTENTS];
 
-const spaced = (word) => word.replace(/-(?!in\b)/g, ' ');
+const spaced = (word) => word.replace(/-(?!in\b)/g, ' ').replace('french', 'French');
 const capitalised = (word) => word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
 const isFeature = (word) => FEATURES.includes(word) || word.startsWith('no-');
 
@@ -23,7 +32,10 @@ function placeWords(words, nouns) {
   const end = words.findIndex((word) => nouns.includes(word));
   let start = end;
   while (start > 0 && !KNOWN_WORDS.has(words[start - 1])) start -= 1;
-  return start < end ? words.slice(start, end + 1) : [];
+  if (start < end) return words.slice(start, end + 1);
+  // Some sites write "Tower (Kona)".
+  const next = words[end + 1] ?? '';
+  return end >= 0 && /^\D{3}/.test(next) && !KNOWN_WORDS.has(next) ? [next, words[end]] : [];
 }
 
 const floorWords = (words) =>
@@ -32,20 +44,30 @@ const floorWords = (words) =>
     .replace(/^(\d+) (\d+) floor$/, 'floors $1–$2')
     .replace(/^(\d+) floor$/, 'floor $1');
 
-function viewWords({ views, viewName }, titled) {
+function viewWords({ views, viewName, wording }, titled) {
   if (views.length === 0) return null;
   if (views[0] === 'any') return 'with a view';
-  const words = `${viewName} ${views.join(' or ')}`.trim().split(' ');
+  const link = wording.includes(' or ') ? ' or ' : ' and ';
+  const words = `${viewName} ${views.join(link)}`.trim().split(' ');
   return `${words.map((word) => (COMMON_VIEW_WORDS.includes(word) ? word : titled(word))).join(' ')} view`;
 }
 
-/** What a title ends with, and the beds where that does not say them. */
-function nounAndBeds({ beds, bedrooms }, kinds) {
-  const sizes = beds.includes('|') ? beds.split('|') : BED_TITLES[beds] && [BED_TITLES[beds]];
-  if (sizes && kinds.length === 0 && !bedrooms) return [sizes.map(capitalised).join(' or ')];
+// Where a name runs on, what follows "Suite" or "Villa" is a list of perks.
+function titleWords(words, isForTitle) {
+  const all = words.filter(isForTitle);
+  if (all.length <= LONGEST_TITLE) return all;
+  const end = words.findIndex((word) => KINDS.includes(word));
+  return (end > 0 ? words.slice(0, end).filter(isForTitle) : all).slice(0, LONGEST_TITLE);
+}
 
-  const isRoom = kinds.every((kind) => PARTY_SIZES.includes(kind));
-  const noun = [bedrooms > 0 && `${bedrooms}-Bedroom`, ...kinds.map(capitalised), isRoom && 'Room'];
+/** What a title ends with, and the beds where that does not say them. */
+function nounAndBeds({ beds, bedrooms }, kinds, isDwelling) {
+  const sizes = beds.includes('|') ? beds.split('|') : BED_TITLES[beds] && [BED_TITLES[beds]];
+  if (sizes && kinds.length === 0 && !bedrooms && !isDwelling)
+    return [sizes.map(capitalised).join(' or ')];
+
+  const isRoom = !isDwelling && kinds.every((kind) => PARTY_SIZES.includes(kind));
+  const noun = [...kinds.map(capitalised), isRoom && 'Room'];
   const listed = sizes ? [sizes.join(' or ')] : beds.split('+').filter(Boolean);
   return [
     noun.filter(Boolean).join(' '),
@@ -59,28 +81,45 @@ function nounAndBeds({ beds, bedrooms }, kinds) {
  * @param {import('./roomFacts.js').RoomFacts} room
  */
 export function roomLabel(room) {
-  const { name, words, aside, viewName, sofa, aids } = room;
-  // A proper name gets back the accents that its seller gave it.
+  const { name, words, aside, viewName, bedrooms, sofa, aids, area, sleeps } = room;
+  // A proper name gets back the accents and the number words that its seller gave it.
   const written = name.split(/[\s,.:;*()/-]+/, 60).filter(foldText);
-  const titled = (word) =>
-    capitalised(written.find((text) => foldText(text) === word) ?? spaced(word));
+  const titled = (word) => {
+    if (word === 'run-of-house') return 'Run-of-House';
+    if (/^\d+$/.test(word) && words.includes('dormitory')) return `${word}-Bed`;
+    const read = /^\d$/.test(word) ? plainWording : foldText;
+    return capitalised(written.find((text) => read(text) === word) ?? spaced(word));
+  };
 
   const building = placeWords(words, BUILDINGS);
   const floor = placeWords(words, ['floor']);
   const kinds = KINDS.filter((kind) => words.includes(kind));
-  const elsewhere = [...building, ...floor, ...kinds, aside, viewName];
-  const own = words.filter((word) => !elsewhere.includes(word) && !isFeature(word));
-  const [noun, beds] = nounAndBeds(room, kinds);
+  const letter = words.find(
+    (word) => /^[a-z]$/.test(word) && name.toLowerCase().includes(`type ${word}`),
+  );
+  const elsewhere = [...building, ...floor, ...kinds, aside, viewName, letter];
+  const own = titleWords(words, (word) => !elsewhere.includes(word) && !isFeature(word));
+  const isDwelling = DWELLINGS.includes(own[own.length - 1]);
+  const [noun, beds] = nounAndBeds(room, kinds, isDwelling);
+  const title = [
+    bedrooms > 0 && `${bedrooms}-Bedroom`,
+    own.length + kinds.length + bedrooms === 0 && 'Standard',
+    ...own.map(titled),
+    noun,
+  ];
 
   return [
-    [...(own.length || kinds.length ? own.map(titled) : ['Standard']), noun].join(' '),
-    titled(aside),
+    title.filter(Boolean).join(' '),
+    letter && `type ${titled(letter)}`,
+    aside && aside !== letter && titled(aside),
     building.map(titled).join(' '),
     beds,
-    sofa && (sofa === 'any' ? 'sofa bed' : `${sofa} sofa bed`),
+    sofa && sofa !== 'none' && (sofa === 'any' ? 'sofa bed' : `${sofa} sofa bed`),
     viewWords(room, titled),
-    floorWords(floor),
+    floorWords(floor.map((word) => (/^(\d+|floor)$/.test(word) ? word : titled(word)))),
     ...[...words.filter(isFeature), ...aids].map(spaced),
+    area && `${area} m²`,
+    sleeps && `sleeps ${sleeps}`,
   ]
     .filter(Boolean)
     .join(', ');

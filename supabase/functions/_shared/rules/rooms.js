@@ -1,50 +1,72 @@
-import { readRoom } from './roomFacts.js';
+import { indexBy, oneSea, readHotel } from './roomContext.js';
 import { roomLabel } from './roomLabel.js';
-import { BUILDINGS, KINDS, LOOSE_BEDS, LOUNGE_CLASSES, WATERS } from './roomVocabulary.js';
-import { KNOWN_WORDS } from './roomWords.js';
+import {
+  BUILDINGS,
+  HOUSES,
+  KINDS,
+  LOOSE_BEDS,
+  LOUNGE_CLASSES,
+  PARTY_SIZES,
+  SETTINGS,
+  SIGHTS,
+  WATERS,
+} from './roomVocabulary.js';
+import { hasAny, KNOWN_WORDS } from './roomWords.js';
 
 // What one seller may state and another leave vague, the weightiest first.
-const DETAILS = ['view', 'beds', 'ownName', 'sofa', 'equipment'];
+const DETAILS = ['view', 'beds', 'ownName', 'building', 'sofa', 'equipment', 'area', 'sleeps'];
+// No hotel has this many variants of one room, and weighing them takes the square of their number.
+const MOST_VARIANTS = 100;
+
+const SYNONYMS = new Map([
+  ['lounge-access', 'club'],
+  ['overwater', 'water'],
+]);
+const ON_THE_SEA = ['seafront', 'oceanfront', 'beachfront'];
 
 /** The words of a name that tell its room from others, in a form that sellers agree on. */
-function tellingWords({ words, views }) {
-  const has = (some) => words.some((word) => some.includes(word));
+function tellingWords({ words, views, bedrooms }) {
+  const has = (some) => hasAny(words, some);
+  const isProperName = (word) => word && !KNOWN_WORDS.has(word) && !SIGHTS.includes(word);
+  const isSetting = (word) => has(BUILDINGS) || has(SETTINGS.includes(word) ? KINDS : HOUSES);
   const isRedundant = (word, at) =>
     // "Kona Tower" is also sold as "Kona", and "City Room, City View" as "Room, City View".
-    (BUILDINGS.includes(word) && at > 0 && !KNOWN_WORDS.has(words[at - 1])) ||
-    (views.includes(word) && !has(BUILDINGS) && !has(KINDS)) ||
-    (word === 'lounge-access' && has(LOUNGE_CLASSES));
+    (BUILDINGS.includes(word) && [words[at - 1], words[at + 1]].some(isProperName)) ||
+    (views.map(oneSea).includes(oneSea(word)) && !isSetting(word)) ||
+    (word === 'lounge-access' && has(LOUNGE_CLASSES)) ||
+    (word === 'suite' && has(['penthouse'])) ||
+    (PARTY_SIZES.includes(word) && bedrooms > 1);
+  // A "Pool Villa" has a pool of its own, where a "Pool Room" may only be near the hotel's.
+  const isOwnPool = (word) => word === 'private-pool' && has([...HOUSES, 'suite']);
   return words
     .filter((word, at) => !isRedundant(word, at))
-    .map((word) => (word === 'lounge-access' ? 'club' : word));
+    .map((word) => (isOwnPool(word) ? 'pool' : (SYNONYMS.get(word) ?? word)));
 }
 
-const keyOf = (words) =>
-  words
-    .map((word) => word.replace('ocean', 'sea'))
-    .sort()
-    .join();
+const keyOf = (words) => [...new Set(words.map(oneSea))].sort().join();
 
-function comparable(room, wordings) {
-  // Where a hotel has the same name with and without a bracket, the bracket is the difference.
-  const optional = [room.viewName, !wordings.has(room.unbracketed) && room.aside];
+function comparable(room) {
   const telling = tellingWords(room);
   const own = telling.filter((word) => !KNOWN_WORDS.has(word));
   const known = telling.filter((word) => KNOWN_WORDS.has(word));
+  const isOnTheSea = known.some((word) => ON_THE_SEA.includes(word));
+  const view = keyOf(room.views.filter((sight) => !isOnTheSea || oneSea(sight) !== 'sea'));
   return {
     ...room,
     // Silence about any of these means "no", so they must be equal.
-    essence: [keyOf(known), room.views.length > 0, Math.max(room.bedrooms, 1)].join('/'),
-    view: keyOf(room.views),
+    essence: [keyOf(known), view !== '', Math.max(room.bedrooms, 1)].join('/'),
+    view,
     ownName: keyOf(own),
-    shortName: keyOf(own.filter((word) => !optional.includes(word))),
+    shortName: keyOf(own.filter((word) => !room.optional.includes(word))),
+    building: keyOf(room.words.filter((word) => BUILDINGS.includes(word))),
     equipment: keyOf(room.aids.filter((aid) => aid !== 'mobility' || room.aids.length === 1)),
   };
 }
 
-function bedsFit({ beds }, group) {
+function bedsFit({ beds, words }, group) {
   const theirs = group[0].beds;
-  if (!beds) return !theirs.includes('bunk');
+  // A room is for two unless its name says otherwise.
+  if (!beds) return !/bunk|[3-9]/.test(theirs) || hasAny(words, ['family', ...KINDS]);
   if (beds === theirs || theirs.includes('|')) return beds === theirs;
   return LOOSE_BEDS[beds]?.includes(theirs) || group.some(({ soldAs }) => soldAs.includes(beds));
 }
@@ -57,31 +79,49 @@ const detailsFit = (a, b) =>
   a.essence === b.essence &&
   (a.ownName === b.ownName || a.shortName === b.ownName || a.ownName === b.shortName) &&
   (agree(a.view, b.view, ['any']) || isOnWater(a, b) || isOnWater(b, a)) &&
-  agree(a.sofa, b.sofa, ['', 'any']) &&
-  agree(a.equipment, b.equipment);
+  agree(a.sofa, b.sofa, [a.sofa, b.sofa].includes('none') ? [''] : ['', 'any']) &&
+  ['building', 'equipment', 'area', 'sleeps'].every((fact) => agree(a[fact], b[fact]));
 
 const fits = (room, group) =>
   bedsFit(room, group) && group.every((member) => detailsFit(room, member));
 
 // To name no bed is to leave the choice open, and a plain "Twin" most likely has two singles.
+const LIKELIEST_BEDS = {
+  double: ['1 double', 'large-bed'],
+  twin: ['2 single'],
+  'large-bed': ['1 double'],
+};
 const saysTheSame = (fact, ours, theirs) =>
   ours === theirs ||
+  (fact === 'sofa' && !ours && theirs === 'none') ||
   (fact === 'beds' &&
-    (ours ? theirs === LOOSE_BEDS[ours]?.[0] : theirs === 'double' || theirs.includes('|')));
+    (ours ? LIKELIEST_BEDS[ours]?.includes(theirs) : theirs === 'double' || theirs.includes('|')));
+
+function castsDoubt(other, room, home) {
+  // "With a view" may be any view that its class has, with whatever beds that one is on sale.
+  const hasThirdView = ![room.view, home[0].view].includes(other.view);
+  if (room.view === 'any' && other.ownName === room.ownName && hasThirdView) return true;
+  // A "Queen" may have two of them.
+  if (room.beds === 'large-bed' && home[0].beds === '1 queen' && other.beds === '2 queen')
+    return true;
+  const differs = !detailsFit(other, room) || (room.beds === 'double' && other.beds === 'twin');
+  return differs && fits(other, home);
+}
 
 /** The one group that a room can belong to; none where it could as well belong to another. */
-function homeFor(room, groups, rooms) {
-  let homes = groups.filter((group) => fits(room, group));
+function homeFor(room, variants, placed) {
+  const groups = [...new Set(variants.map((other) => placed.get(other)))];
+  let homes = groups.filter((group) => group && fits(room, group));
   for (const fact of DETAILS) {
     if (homes.some(([first]) => first[fact] !== homes[0][0][fact])) {
       homes = homes.filter(([first]) => saysTheSame(fact, room[fact], first[fact]));
     }
   }
-  const isRival = (other) => !detailsFit(other, room) && fits(other, homes[0]);
-  return homes.length === 1 && !rooms.some(isRival) ? homes[0] : null;
+  const isSure = homes.length === 1 && !variants.some((other) => castsDoubt(other, room, homes[0]));
+  return isSure ? homes[0] : null;
 }
 
-const bedDetail = ({ beds }) => (beds in LOOSE_BEDS ? 1 : beds && 2);
+const bedDetail = ({ beds }) => (beds === 'double' ? 1 : beds in LOOSE_BEDS ? 2 : beds && 3);
 const viewDetail = ({ view }) => Number(!['any', 'water'].includes(view));
 const sofaDetail = ({ sofa }) => (sofa === 'any' ? 1 : sofa && 2);
 
@@ -92,8 +132,17 @@ const fullestFirst = (a, b) =>
   b.ownName.length - a.ownName.length ||
   sofaDetail(b) - sofaDetail(a) ||
   b.aids.length - a.aids.length ||
+  b.area - a.area ||
+  b.sleeps - a.sleeps ||
+  Boolean(a.stated) - Boolean(b.stated) ||
   b.words.length - a.words.length ||
   b.bedrooms - a.bedrooms;
+
+const factsOf = (room) => [room.essence, ...DETAILS.map((fact) => room[fact])].join('/');
+
+// Two rooms can fit each other only if they have one of these in common.
+const variantKeys = ({ essence, ownName, shortName }) =>
+  [...new Set([ownName, shortName])].map((name) => `${essence}/${name}`);
 
 /**
  * Gathers sellers' names for one hotel's rooms into categories. The fullest names found the
@@ -103,20 +152,22 @@ const fullestFirst = (a, b) =>
  * @returns {{ label: string, names: string[] }[]} Each distinct name is in exactly one.
  */
 export function groupRooms(names) {
-  const read = [...new Set(names)].sort().map(readRoom);
-  const wordings = new Set(read.map((room) => room.wording));
-  const rooms = read.map((room) => comparable(room, wordings)).sort(fullestFirst);
-  const groups = [];
+  const read = readHotel([...new Set(names)].sort());
+  const alike = indexBy(read.map(comparable).sort(fullestFirst), (room) => [factsOf(room)]);
+  const rooms = [...alike.values()].map(([first]) => first);
+  const variants = indexBy(rooms, variantKeys);
+
   const homes = new Map();
   for (const room of rooms) {
-    const facts = [room.essence, ...DETAILS.map((fact) => room[fact])].join('/');
-    const home = homes.get(facts) ?? homeFor(room, groups, rooms) ?? [];
-    if (home.length === 0) groups.push(home);
-    home.push(room);
-    homes.set(facts, home);
+    const lists = variantKeys(room).map((key) => variants.get(key));
+    const isWeighable = lists.every((some) => some.length <= MOST_VARIANTS);
+    const home = (isWeighable && homeFor(room, lists.flat(), homes)) || [];
+    home.push({ ...room, soldAs: alike.get(factsOf(room)).flatMap(({ soldAs }) => soldAs) });
+    homes.set(room, home);
   }
-  return groups.map((group) => ({
-    label: roomLabel(group[0]),
-    names: group.map((room) => room.name),
+  return [...new Set(homes.values())].map((group) => ({
+    // A label claims no view that its seller did not.
+    label: roomLabel({ ...group[0], ...group[0].stated }),
+    names: group.flatMap((room) => alike.get(factsOf(room))).map((room) => room.fullName),
   }));
 }

@@ -44,6 +44,36 @@ const ONE_ROOM = {
     'Queen Room - Disability Access',
   ],
   'Élysée Suite': ['Suite Élysée', 'Élysée Suite - Half Board'],
+  'Three Bridges Suite': ['Three Bridges Suite', 'Suite (Three Bridges)'],
+  'Costa Del Mar Suite': ['COSTA DEL MAR SUITE', 'Costa del Mar™ Suite 26/27'],
+  'Comfort King': [
+    'Comfort Room, 1 King Bed,NonSmoking',
+    'Comfort Double room (full double bed) (bed type is subject to availability)',
+    'Autumn Sale - Comfort King',
+    'Comfort King - Family Getaway',
+    'Comfort King - 3 Nights - Theatre Room Package',
+    'Comfort King - Stay 4 Pay 3 - Gourmet Half Board',
+    'Comfort King - includes harbour cruise, kids club access and welcome drinks',
+    'Weekend Rate\nComfort Room, 1 King, Mini fridge, 28sqm/301sqft, Wireless internet',
+  ],
+  'Comfort Room, 2 queen beds': ['Comfort Double room (twin beds)', 'Comfort Room, 2 Queen Beds'],
+  'Standard Twin': ['Guest room, 2 Twin/Single Bed(s)', 'Guest Twin Room'],
+  'Standard King, Heron Tower, lake view': [
+    'LAKE VIEW HERON TWR 1 KING 400 SQ FT - DESK-SAFE-IRON-CHAISE LOUNGE LAKE AND HILL VIEWS',
+    'Room, 1 King Bed, Lake View, Tower (Heron)',
+  ],
+  'Grand Suite, harbour view': ['Grand Harbour Suite', 'Grand Suite with Harbor View'],
+  'Standard King, oceanfront': ['Oceanfront King', 'Room, 1 King Bed, Ocean View, Oceanfront'],
+  '2-Bedroom Overwater Villa, private pool': [
+    'Overwater Villa, 2 Bedrooms, Private Pool',
+    'Two Bedroom Water Pool Villa',
+  ],
+  'Premier Suite, garden and lake view': ['Premier Suite, Lake View (Garden View)'],
+  'Penthouse Suite': ['Penthouse', 'Penthouse Suite'],
+  'Forest Pavilion, king bed': ['Forest Pavilion', 'Forest Pavilion, 1 King Bed'],
+  'Classic Room, partial view': ['Classic Room, Limited View', 'CLASSIC PARTIAL VIEW'],
+  'Classic Room, type B': ['Classic Room Type B'],
+  'Mixed 8-Bed Dormitory': ['Bed in Mixed 8-Bed Dorm'],
 };
 
 for (const [label, names] of Object.entries(ONE_ROOM)) {
@@ -69,6 +99,20 @@ const ALL_DIFFERENT = [
   ['Hearing Accessible King', 'Accessible King, tub', 'Accessible King, roll-in shower'],
   ['Room, 1 King Bed (Coral)', 'Room, 1 King Bed'],
   ['Suite - Sorolla non refundable', 'Suite - Picasso non refundable'],
+  ['Suite - Sorolla breakfast included', 'Suite (Picasso)', 'Suite (Desert Nights)', 'King Suite'],
+  ['King (Old Mill Side no resort fee)', 'King (New Quay with parking)', 'King Room'],
+  ['Suite 45 sqm - Sorolla - Non-refundable, bed and breakfast', 'Suite 45 sqm'],
+  ['Residential Suite', 'Presidential Suite', 'Healing Suite', 'Accessible Suite'],
+  ['King with soaking tub', 'Smoking King with tub'],
+  ['Non-refundable rate', 'Standard Room', 'Room, 3 Single Beds', 'Exclusive Room'],
+  ['King - Club Member Rate', 'King - includes cocktails and club lounge access'],
+  ['Heron Tower King', 'Heron Wing King', 'Garden Wing King', 'Garden King'],
+  ['King, lake or garden view', 'King, lake and garden view', 'King, lake view'],
+  ['Pool Suite', 'Suite, Pool View', 'Ocean Villa', 'Villa, Ocean View'],
+  ['Beach Villa', 'Villa with beach access'],
+  ['Twin Room 18 sqm', 'Twin Room 30 sqm', 'Chalet (4 adults)', 'Chalet (6 adults)'],
+  ['Classic Room with double bed', 'Classic Room with 1 double bed and 1 sofa'],
+  ['Comfort Double Room', 'Comfort Double room (twin beds)'],
   ['デラックスツイン', 'スタンダードダブル'],
 ];
 
@@ -95,6 +139,43 @@ test('a vague name joins a fuller one only where the hotel has no other that fit
   assert.deepEqual(grouped('Deluxe Room', 'Deluxe King', 'Deluxe Twin'), [[0], [1], [2]]);
   assert.deepEqual(grouped('King with a view', 'Sea View'), [[0, 1]]);
   assert.deepEqual(grouped('King with a view', 'Sea View', 'Garden View'), [[0], [1], [2]]);
+});
+
+test('a vague view or bed stays apart where a room with other beds puts it in doubt', () => {
+  assert.equal(grouped('King with a view', 'King, Garden View', 'Twin, Sea View').length, 3);
+  assert.equal(grouped('Double room (full double bed)', 'King Room', 'Queen Room').length, 3);
+  assert.equal(grouped('Double room (full double bed)', 'Queen Room', '2 Queen Beds').length, 3);
+});
+
+test("an ending that follows several classes of room is a rate plan's name", () => {
+  const rooms = ['Classic King', 'Deluxe King', 'Deluxe Twin'];
+  const onPlan = rooms.map((room) => `${room} - Wren Circle flexible - WCF`);
+  assert.deepEqual(grouped(...rooms, ...onPlan), [
+    [0, 3],
+    [1, 4],
+    [2, 5],
+  ]);
+
+  const beds = ['King', 'Queen', 'Twin'];
+  const ofOneClass = beds.map((bed) => `${bed} - Prestige non refundable`);
+  assert.equal(grouped(...beds, ...ofOneClass).length, 6);
+});
+
+test('a label claims no view that its seller did not', () => {
+  const labels = groupRooms(['Harbour Master Suite', 'King, Harbour View']).map(
+    ({ label }) => label,
+  );
+  assert.ok(labels.includes('Harbour Master Suite'), labels.join(' / '));
+});
+
+test('thousands of variants of one room still find their own other wordings', () => {
+  const names = Array.from({ length: 1000 }, (_, at) => [
+    `Deluxe King, ${at + 100} view`,
+    `DLX KNG ${at + 100} VW - BB`,
+  ]);
+  const groups = groupRooms(names.flat());
+  assert.equal(groups.length, names.length);
+  assert.ok(groups.every((group) => group.names.length === 2));
 });
 
 const roomName = fc

@@ -1,0 +1,44 @@
+import { list } from './roomVocabulary.js';
+
+/** Wording about the rate, not the room. Unknown words after it are about the rate too. */
+export const RATE_TERMS = list(`room only, accommodation only, ro, bb, hb, fb, ai, b and b,
+  bed and breakfast, bed breakfast, room and breakfast, no breakfast, without breakfast,
+  with breakfast, breakfast, bkfst, brkfst, bfast, buffet breakfast, continental breakfast,
+  english breakfast, full english breakfast, american breakfast, full breakfast, hot breakfast,
+  cooked breakfast, daily, no meals, half board, full board, all inclusive, ultra all inclusive,
+  self catering, european plan, refundable, non refundable, not refundable, fully refundable,
+  partially refundable, no refund, no refunds, non ref, nrf, nr, cancel, flexible, fully flexible,
+  semi flexible, flex, semi flex, prepaid, prepay, prepayment, no prepayment, pay, book, stay,
+  long stay, save, advance purchase, advanced purchase, early bird, early booking, last minute,
+  best available, best flexible, member, members, club member, club members, free, complimentary,
+  included, no resort fee, no resort fees, no resort charge, kids club, kids club access,
+  waterpark, waterpark access`);
+
+/** The same, but unknown words before these go with them: "Winter sale", "$50 dining credit". */
+export const RATE_NOUNS = list(`dinner, lunch, meal, meals, cancellation, rate, rates, room rate,
+  standard rate, club rate, saver, package, pkg, promo,
+  promotion, offer, special offer, deal, discount, off, sale, fee, fees, resort fee,
+  resort fees, resort charge, tax, taxes, credit,
+  wifi, premium wifi, internet, wireless internet, parking, transfer, transfers, airport transfer,
+  seaplane transfer, speedboat transfer, luxury boat, luxury car`);
+
+/** These name a rate only in a clause of their own: "Spring Special", but not "Special Suite". */
+export const PLAN_WORDS =
+  list(`special, getaway, staycation, break, breaks, bonus, points, rewards, savings,
+  minimum, advance, unrestricted, loyalty, checkout, aaa, aarp`);
+
+/** Classes that can also say whom a rate is for: "Family Getaway". */
+export const AUDIENCES = list('family, business');
+
+/** What opens a list of a rate's perks. */
+export const PERK_OPENERS = list('includes, including, incl');
+
+/** Words that say nothing about which room it is. A brand's own name is its standard room. */
+export const FILLERS = list(`the, an, in, at, on, for, x, size, sized, type, category, plan,
+  location, level, only, access, exclusive access, non smoking, no smoking, non smoker, smoke free,
+  smoking or non smoking, ns, nsmk, nosmok, multiple beds, fridge, mini fridge, refrigerator, mini refrigerator, minibar,
+  microwave, tv, hdtv, premium bedding, en suite, living room, living area, lounge area, chaise lounge, lounge chair,
+  sitting area, private bathroom, air conditioning, air conditioned, from balcony,
+  from balcony or patio, bed type is, subject to availability, extra bed not included, single use,
+  double use, sole use, single occupancy, double occupancy, fairmont, hilton, hyatt, marriott,
+  melia, novotel, radisson, sheraton, sofitel, westin`);
