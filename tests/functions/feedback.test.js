@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import * as fc from 'fast-check';
 import { newAccount } from '../support/accounts.js';
 import { call, newClient, sql, stack } from '../support/stack.js';
 
@@ -68,8 +69,22 @@ test('new install ids do not lift the ceiling on one network address', async () 
   const address = randomUUID();
   const statuses = [];
   for (let sent = 0; sent < 101; sent += 1) {
-    const client = newClient(stack.publishableKey, { 'x-forwarded-for': address });
+    const client = newClient(stack.publishableKey, {
+      'cf-connecting-ip': address,
+      'x-forwarded-for': randomUUID(),
+    });
     statuses.push((await send(note(), client)).status);
   }
   assert.equal(statuses.indexOf(429), 100);
+});
+
+test('any value in any field is stored as typed, or refused', () => {
+  const field = fc.constantFrom('id', 'category', 'message', 'replyEmail');
+  const value = fc.oneof(fc.jsonValue(), fc.string({ unit: 'binary', minLength: 8 }));
+  const storedOrRefused = async (name, odd) => {
+    const sent = note({ [name]: odd });
+    const { status } = await send(sent);
+    if (status !== 400) assert.equal((await stored(sent))[0].message, sent.message);
+  };
+  return fc.assert(fc.asyncProperty(field, value, storedOrRefused), { seed: 7, numRuns: 100 });
 });

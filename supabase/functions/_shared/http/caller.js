@@ -26,7 +26,8 @@ async function confirmedUid(headers) {
 /** @returns {Promise<Caller>} Who is calling, guest or not. */
 export async function identifyCaller({ headers }) {
   const authUid = await confirmedUid(headers);
-  const address = headers.get('x-forwarded-for')?.split(',')[0].trim() ?? null;
+  // Hosted Supabase's edge sets this header. A caller can write what it likes in x-forwarded-for.
+  const address = headers.get('cf-connecting-ip');
   const installId = headers.get('x-install-id');
   const guestId = v.is(installIdSchema, installId) ? `install:${installId}` : `unnamed:${address}`;
   return { id: authUid ? `user:${authUid}` : guestId, address, authUid };
