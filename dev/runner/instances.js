@@ -44,3 +44,6 @@ export const TEST_INSTANCE = instance(`roomwren-test-${TEST_SLOT}`, firstTestPor
     WEB_URL: '',
   },
 });
+
+/** Stands in for a new hosted project, in the test that sets one up from nothing. */
+export const EMPTY_INSTANCE = instance(`roomwren-empty-${TEST_SLOT}`, firstTestPort + 1000);

@@ -17,8 +17,8 @@ export const sql = async (text, values) => (await pool.query(text, values)).rows
 class UnusedSocket {}
 
 /** A client like that of a fresh install: a guest with an allowance of its own. */
-export const newClient = (key = stack.publishableKey, headers = {}) =>
-  createClient(stack.apiUrl, key, {
+export const newClient = (key = stack.publishableKey, headers = {}, url = stack.apiUrl) =>
+  createClient(url, key, {
     auth: { persistSession: false, autoRefreshToken: false },
     global: { headers: { 'x-install-id': randomUUID(), ...headers } },
     realtime: { transport: UnusedSocket },

@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { listingsOf, rowsFor, rowsOf } from '../../../../tests/support/listings.js';
 import { forAll } from '../../../../tests/support/property.js';
 import { shortlist } from '../search/shortlist.js';
-import { emptyProfile } from './profile.js';
 import { costOfPerk, inOrderOf, ratesIn, rateTable } from './rateTable.js';
-import { rowMaker } from './results.js';
 import { packOffers, unpackOffers } from './wire.js';
 
 const NOW = Date.parse('2027-03-01T00:00Z');
@@ -70,8 +69,8 @@ const offersAt = (market, depth) =>
 test("the page's first rate is the card's offer, whichever sources have answered in full", () => {
   const asShown = (offer) => offer && [offer.source.id, offer.shown?.total ?? offer.total];
   forAll(anyMarket, anyTerms, (market, terms) => {
-    const rowOf = rowMaker({ stay: STAY, terms, profile: emptyProfile('EUR'), programmes: [] });
-    const card = rowOf({ hotel: { id: '7' }, offers: offersAt(market, 'list') });
+    const listings = listingsOf([{ id: '7' }], offersAt(market, 'list'), SOURCES);
+    const [card] = rowsOf(listings, rowsFor({}, terms));
     const [first] = ratesIn(rateTable(offersAt(market).reverse(), terms));
     assert.deepEqual(asShown(first?.offer ?? null), asShown(card.offer));
   });
