@@ -20,6 +20,8 @@ const nodeTests = (pattern, ...flags) =>
   run('node', [
     '--test',
     '--test-reporter=spec',
+    // The app's modules, which some tests import, belong to a package that Metro needs typeless.
+    '--disable-warning=MODULE_TYPELESS_PACKAGE_JSON',
     ...flags,
     ...globSync(pattern, { ignore: '**/node_modules' }),
   ]);

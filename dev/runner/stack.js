@@ -1,17 +1,26 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { CommandError } from '../../scripts/lib/command.js';
 import { gatewaySecrets } from '../gateway/secrets.js';
-import { loadSample } from '../sample/load.js';
 import { registerSellers, sellerSecrets } from '../sellers/register.js';
 import { answers, launch, waitUntil } from './processes.js';
 import { hostFromFunctions, startSupabase } from './supabase.js';
+
+async function loadSample({ databaseUrl, fakesUrl }, size) {
+  const loader = launch('node', ['dev/sample/index.js', size, `${fakesUrl}/pictures`], {
+    env: { SUPABASE_DB_URL: databaseUrl },
+  });
+  const [code] = await once(loader, 'exit');
+  if (code !== 0) throw new CommandError('The sample catalogue did not load.');
+}
 
 /**
  * Starts an instance's Supabase, sample catalogue and fake partners. They stop with this process.
  * Their addresses and keys are returned, and saved in `stack.json` for tests to read.
  * @param {import('./instances.js').Instance} instance
- * @param {{ reset?: boolean, sample?: 'full' | 'small' | 'none' }} [options]
+ * @param {{ reset?: boolean, sample?: 'full' | 'small' }} [options]
  */
 export async function startStack(instance, { reset = false, sample = 'full' } = {}) {
   const fakesUrl = `http://${instance.host}:${instance.fakesPort}`;
@@ -29,14 +38,12 @@ export async function startStack(instance, { reset = false, sample = 'full' } = 
   };
 
   const { databaseUrl } = stack;
-  if (sample !== 'none') {
-    await loadSample({ databaseUrl, picturesUrl: `${fakesUrl}/pictures`, size: sample });
-    await registerSellers({
-      databaseUrl,
-      sellersUrl: `${fakesFromFunctions}/sellers`,
-      siteUrl: `${fakesUrl}/sellers`,
-    });
-  }
+  await loadSample(stack, sample);
+  await registerSellers({
+    databaseUrl,
+    sellersUrl: `${fakesFromFunctions}/sellers`,
+    siteUrl: `${fakesUrl}/sellers`,
+  });
 
   launch('node', ['dev/fakes.js'], {
     stdio: ['ignore', 'inherit', 'inherit'],

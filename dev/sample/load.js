@@ -77,9 +77,9 @@ async function loadPart(client, { keep, builds }, picturesUrl, report) {
 
 /**
  * Loads whatever is missing of the generated catalogue. It deletes nothing.
- * @param {{ databaseUrl: string, picturesUrl: string, size: 'small' | 'full' }} options
+ * @param {{ picturesUrl: string, size: 'small' | 'full' }} options
  */
-export const loadSample = ({ databaseUrl, picturesUrl, size }) =>
+export const loadSample = ({ picturesUrl, size }) =>
   withDatabase(async (client) => {
     const state = await readState(client, picturesUrl);
     if (state.picturesUrl !== picturesUrl) {
@@ -96,4 +96,4 @@ export const loadSample = ({ databaseUrl, picturesUrl, size }) =>
       ).finally(() => bar.stop());
       await markLoaded(client, part.name);
     }
-  }, databaseUrl);
+  });

@@ -14,7 +14,7 @@ import {
 } from '../parts/interior.js';
 import { footShadow } from '../parts/light.js';
 import { flowers, housePlant } from '../parts/plants.js';
-import { at, bothSides, circle, downward, ellipse, line, path, rect, row, times } from '../svg.js';
+import { at, bothSides, circle, downward, ellipse, line, path, row, times } from '../svg.js';
 
 // Headboards and beds are drawn from where the bed meets the foot of the wall.
 const HEADBOARDS = [
