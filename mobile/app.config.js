@@ -21,6 +21,8 @@ module.exports = {
   ios: { bundleIdentifier: APP_ID },
   android: {
     package: APP_ID,
+    // A backup would carry the session's tokens and the guest's details off the phone.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: screen },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: deepest },
@@ -28,7 +30,8 @@ module.exports = {
     'expo-router',
     'expo-font',
     'expo-image',
-    'expo-localization',
+    // The app is in English. Mirrored on an Arabic or Hebrew phone, its slider would run backwards.
+    ['expo-localization', { supportsRTL: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',
     [

@@ -16,7 +16,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
-  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+  setupFilesAfterEnv: ['<rootDir>/jest/hermes.js', '<rootDir>/jest/setup.js'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
 });
 

@@ -1,9 +1,7 @@
 import { ApiError } from '@roomwren/rules/errors';
 import { randomUUID } from 'expo-crypto';
 import { deviceStorage } from './storage';
-import { supabase } from './supabase';
-
-const DEFAULT_TIMEOUT_MS = 20_000;
+import { DEFAULT_TIMEOUT_MS, supabase } from './supabase';
 
 /** The failure of a call that got no answer. Its outcome on the server is unknown. */
 export const unreachable = () =>

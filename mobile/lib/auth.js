@@ -7,7 +7,7 @@ import { SESSION_KEY, supabase } from './supabase';
 const { auth } = supabase;
 
 // The SDK logs each dropped request; in development its overlay would cover our own retry.
-LogBox.ignoreLogs([/Failed to fetch|Network request failed/]);
+LogBox.ignoreLogs([/Failed to fetch|fetch failed/]);
 
 const TAKEN = 'That address already has an account. Sign in to it instead.';
 const TOO_MANY = 'That was too many tries. Wait a minute, then try again.';

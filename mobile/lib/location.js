@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 // Indoors a fix may never come, and expo-location would wait for it for ever.
 const FIX_WITHIN_MS = 15_000;
@@ -15,9 +16,15 @@ const fix = () =>
       .finally(() => clearTimeout(timer));
   });
 
+let refusedSinceLaunch = false;
+
 /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
-export const locationPermission = async () =>
-  (await Location.getForegroundPermissionsAsync()).status;
+export async function locationPermission() {
+  const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  // Android also says "denied" once a yes for "Only this time" has run out.
+  const mayHaveLapsed = Platform.OS === 'android' && canAskAgain && !refusedSinceLaunch;
+  return status === 'denied' && mayHaveLapsed ? 'undetermined' : status;
+}
 
 /**
  * Asks for the permission if need be, then for the device's rough position.
@@ -25,7 +32,8 @@ export const locationPermission = async () =>
  */
 export async function roughPosition() {
   const { status } = await Location.requestForegroundPermissionsAsync();
-  if (status !== 'granted') return null;
+  refusedSinceLaunch = status !== 'granted';
+  if (refusedSinceLaunch) return null;
   const { coords } = await fix();
   return { lat: coarse(coords.latitude), lon: coarse(coords.longitude) };
 }

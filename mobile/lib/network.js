@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 /** Keeps `onlineManager` and `focusManager`, which the whole app reads, true to the device. */
 export function watchDevice() {
@@ -10,9 +10,11 @@ export function watchDevice() {
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const watch = AppState.addEventListener('change', (state) =>
-      setFocused(state !== 'background'),
-    );
+    const watch = AppState.addEventListener('change', (state) => {
+      setFocused(state !== 'background');
+      // iOS tells an app nothing of a network that came or went while it was in the background.
+      if (Platform.OS === 'ios' && state === 'active') NetInfo.refresh();
+    });
     return () => watch.remove();
   });
 }

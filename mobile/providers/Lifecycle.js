@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import useInterruptedCheckout from '../hooks/useInterruptedCheckout';
 import { watchSession } from '../lib/auth';
 import { onActive } from '../lib/network';
@@ -13,8 +13,7 @@ function catchUp() {
   syncAccount();
 }
 
-/** Runs what the app does by itself: at launch, and each time it is back online or in front. */
-export default function Lifecycle() {
+function Chores() {
   useInterruptedCheckout();
   useEffect(() => {
     catchUp();
@@ -29,4 +28,11 @@ export default function Lifecycle() {
     return () => stops.forEach((stop) => stop());
   }, []);
   return null;
+}
+
+/** Runs what the app does by itself: at launch, and each time it is back online or in front. */
+export default function Lifecycle() {
+  // On Android the router's path is "/" until the first screen is drawn, whatever link opened it.
+  const isDrawn = useDeferredValue(true, false);
+  return isDrawn && <Chores />;
 }

@@ -1,4 +1,5 @@
 import { TZDate } from '@date-fns/tz';
+import { knownZone } from '@roomwren/rules/stay';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { DEVICE } from '../constants/device';
@@ -16,7 +17,7 @@ export function formatDates({ checkIn, checkOut }, { weekdays = false } = {}) {
 
 /** An instant on the clocks of `timeZone`, as "10 Mar, 18:00" or in another date-fns pattern. */
 export const formatInstant = (instant, timeZone, pattern = 'd MMM, HH:mm') =>
-  format(new TZDate(new Date(instant).getTime(), timeZone), pattern);
+  format(new TZDate(new Date(instant).getTime(), knownZone(timeZone)), pattern);
 
 /**
  * A deadline in the hotel's time and, where the phone's clock differs, in the phone's too.

@@ -1,4 +1,5 @@
-import { formatDates, formatDeadline } from './dates';
+import { todayIn } from '@roomwren/rules/stay';
+import { formatDates, formatDeadline, formatInstant } from './dates';
 
 test('dates are as short as they can be', () => {
   const june = { checkIn: '2027-06-13', checkOut: '2027-06-14' };
@@ -14,4 +15,17 @@ test("a deadline shows in the hotel's time, and in the phone's where that differ
     device: '25 Oct, 08:00 your time',
   });
   expect(formatDeadline(deadline, 'Asia/Tokyo', 'Asia/Seoul').device).toBeNull();
+});
+
+test.each([
+  ['Asia/Kolkata', '2027-06-02 01:30'],
+  ['Europe/Kyiv', '2027-06-01 23:00'],
+  ['America/Ciudad_Juarez', '2027-06-01 14:00'],
+  ['America/Coyhaique', '2027-06-01 17:00'],
+  ['Etc/GMT-5', '2027-06-02 01:00'],
+  ['Etc/GMT+10', '2027-06-01 10:00'],
+])('%s keeps its clocks on a phone that does not list it', (zone, clock) => {
+  const instant = new Date('2027-06-01T20:00Z');
+  expect(formatInstant(instant, zone, 'yyyy-MM-dd HH:mm')).toBe(clock);
+  expect(todayIn(zone, instant)).toBe(clock.slice(0, 10));
 });

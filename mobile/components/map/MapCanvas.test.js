@@ -7,14 +7,6 @@ import { Text } from '../ui';
 import HotelMap from './HotelMap';
 import ResultsMap from './ResultsMap';
 
-// Only the native views are stood in for: the clustering library is the real one.
-jest.mock('react-native-maps', () => ({
-  __esModule: true,
-  default: 'MapView',
-  Marker: 'Marker',
-  Polygon: 'Polygon',
-  PROVIDER_GOOGLE: 'google',
-}));
 jest.mock('expo-router', () => ({ useRouter: jest.fn() }));
 jest.useFakeTimers();
 

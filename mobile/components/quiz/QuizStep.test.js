@@ -1,6 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import QuizScreen from '../../app/quiz';
+import { pressBack } from '../../jest/phone';
 import { useProfileStore } from '../../stores/profile';
 
 const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
@@ -22,15 +23,11 @@ test('a budget that cannot be read holds the step and leaves the last good one s
   expect(saved()).toMatchObject({ budgetMin: 100_00, budgetMax: 200_00 });
 });
 
-if (Platform.OS === 'android') {
-  test('Back goes to the step before, and keeps the answers', async () => {
-    const listen = jest.spyOn(BackHandler, 'addEventListener');
-    openQuizAt(2);
-    await press('checkbox', 'Pool');
-    const [[, onBack]] = listen.mock.calls;
-    act(() => expect(onBack()).toBe(true));
+test('Back goes to the step before, and keeps the answers', async () => {
+  openQuizAt(2);
+  await press('checkbox', 'Pool');
+  await (Platform.OS === 'android' ? pressBack() : press('button', 'Back'));
 
-    expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
-    expect(saved().amenities).toEqual(['pool']);
-  });
-}
+  expect(screen.getByText('Step 2 of 4')).toBeOnTheScreen();
+  expect(saved().amenities).toEqual(['pool']);
+});

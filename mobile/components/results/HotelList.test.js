@@ -17,6 +17,8 @@ import HotelList from './HotelList';
 const HOTELS = [1, 2, 3, 4].map((id) => aHotel(id));
 const card = { destination: { type: 'city' }, mustHaves: [], onOpen: jest.fn() };
 
+jest.useFakeTimers();
+
 function Streamed({ listings, destination }) {
   const rows = useRows(STAY, listings);
   return <HotelList key={rows.choices} results={{ destination }} rows={rows} card={card} />;
@@ -30,7 +32,7 @@ async function showList(destination = card.destination) {
   );
   const list = () => <Streamed listings={listings} destination={destination} />;
   render(list());
-  await act(() => new Promise(requestAnimationFrame));
+  await act(() => jest.runOnlyPendingTimersAsync());
   return (from, totals) => {
     const offers = Object.entries(totals).map(([id, euros]) => anOffer(id, euros * 100, { from }));
     listings = withListAnswer(listings, answerFrom(from, offers), NOW);

@@ -1,5 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { checkOutRange } from '@roomwren/rules/stay';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -12,6 +14,11 @@ import DateEnds from './DateEnds';
 // The system's pickers deal in instants on the phone's clock. Each day goes in as its noon there
 // and is read back the same way, so neither the phone's zone nor a clock change can move it.
 const noonOn = (day) => parseISO(`${day}T12:00`);
+const dayOf = (instant) => format(instant, 'yyyy-MM-dd');
+
+// The month and year wheels of the iOS calendar report each stop as a choice of the same day.
+const isTurnOfWheel = (from, to) =>
+  dayOf(addMonths(from, differenceInCalendarMonths(to, from))) === dayOf(to);
 
 /**
  * The system's date picker: a dialog on Android, an inline calendar on iOS.
@@ -30,8 +37,8 @@ export default function DatePicker({ dates, arrivals, onChange }) {
       minimumDate: noonOn(first),
       maximumDate: noonOn(last),
       onValueChange(_event, picked) {
-        onChange(moveEnd(dates, end, format(picked, 'yyyy-MM-dd')));
-        setActive('checkOut');
+        onChange(moveEnd(dates, end, dayOf(picked)));
+        if (!isTurnOfWheel(noonOn(dates[end]), picked)) setActive('checkOut');
       },
     };
   }

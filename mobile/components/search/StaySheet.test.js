@@ -4,12 +4,6 @@ import { format } from 'date-fns/format';
 import { Platform } from 'react-native';
 import StaySheet from './StaySheet';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'InlinePicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 const JUNE = { checkIn: '2027-06-01', checkOut: '2027-06-03', rooms: 2, guests: 3 };
 const dayOf = (date) => format(date, 'yyyy-MM-dd');
 
@@ -80,3 +74,14 @@ test('closing the sheet drops what was not applied', () => {
   reopen();
   expect(apply()).toEqual(JUNE);
 });
+
+if (Platform.OS === 'ios') {
+  test('the calendar moves on to check-out after a day is tapped, not as its wheels turn', () => {
+    openSheet();
+    const active = () => screen.getByRole('radio', { checked: true });
+    pick('Check-in', '2027-09-01T12:00');
+    expect(active()).toHaveAccessibleName('Check-in, Wed 1 Sep');
+    pick('Check-in', '2027-09-13T12:00');
+    expect(active()).toHaveAccessibleName('Check-out, Wed 15 Sep');
+  });
+}

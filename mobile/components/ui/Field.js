@@ -1,12 +1,25 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useId, useState } from 'react';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { COLORS, RADIUS, SPACE, TYPE } from '../../constants/theme';
+import { COLORS, faded, RADIUS, SPACE, TYPE } from '../../constants/theme';
 import Column from './Column';
 import Icon from './Icon';
 import Row from './Row';
 import { InSheet } from './sheetContext';
 import Text from './Text';
+
+// Android paints a selection in exactly the colour given, which would drown white text.
+const SELECTION = Platform.select({
+  android: {
+    selectionColor: faded(COLORS.link, 0.4),
+    selectionHandleColor: COLORS.link,
+    cursorColor: COLORS.link,
+  },
+  default: { selectionColor: COLORS.link },
+});
+
+// iOS leaves an input that scrolls by itself under the keyboard, so there it grows with its text.
+const MULTILINE = Platform.select({ ios: { scrollEnabled: false, rows: undefined } });
 
 /**
  * A text input with its label above and its hint or error below. Other props go to the input.
@@ -62,14 +75,16 @@ export default function Field({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={note ? noteId : undefined}
+          accessibilityHint={note}
           placeholderTextColor={COLORS.placeholder}
-          selectionColor={COLORS.link}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={2}
           onFocus={tracking(true, onFocus)}
           onBlur={tracking(false, onBlur)}
           style={[styles.input, input.multiline && styles.multiline]}
+          {...SELECTION}
           {...input}
+          {...(input.multiline && MULTILINE)}
         />
         {trailing}
       </Row>

@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, COLUMN_WIDTH, RADIUS, SPACE } from '../../constants/theme';
+import { onKeyboardShown, scrollToInput } from '../../lib/keyboard';
 import Footer from './Footer';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
@@ -20,6 +20,7 @@ const Background = ({ style }) => <View style={[style, styles.background]} />;
 
 function Panel({ open, title, onClose, footer, tall, children }) {
   const sheet = useRef(null);
+  const scroller = useRef(null);
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [heights, setHeights] = useState({ head: 0, body: 0, foot: 0 });
@@ -29,6 +30,9 @@ function Panel({ open, title, onClose, footer, tall, children }) {
   useEffect(() => {
     if (!open) sheet.current?.close();
   }, [open]);
+
+  // The sheet shrinks to fit above the keyboard, which can leave the field below its fold.
+  useEffect(() => onKeyboardShown((input) => scrollToInput(scroller.current, input)), []);
 
   return (
     <BottomSheet
@@ -55,7 +59,7 @@ function Panel({ open, title, onClose, footer, tall, children }) {
           <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
         </Row>
       </View>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+      <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0}>
         <View
           onLayout={(event) => measure('body', event.nativeEvent.layout.height)}
           style={[styles.body, !footer && { paddingBottom: SPACE.xl + insets.bottom }]}
@@ -96,9 +100,9 @@ export default function Sheet(props) {
 
   return (
     <Overlay open={shown} label={title} onClose={onClose}>
-      <GestureHandlerRootView style={styles.column}>
+      <View style={styles.column}>
         <Panel {...props} />
-      </GestureHandlerRootView>
+      </View>
     </Overlay>
   );
 }

@@ -32,8 +32,35 @@ export function isDay(text) {
 /** The day that comes `count` days after `day`. */
 export const shiftDay = (day, count) => dayAt(Date.parse(day) + count * DAY_MS);
 
+// Hermes refuses a zone that its phone does not list. iPhones list India by its old name, and
+// older phones lack the zones that were named since 2016. Each has an elder with the same clocks.
+const ELDER_ZONES = {
+  'America/Ciudad_Juarez': 'America/Denver',
+  'America/Coyhaique': 'America/Argentina/Buenos_Aires',
+  'America/Nuuk': 'America/Godthab',
+  'America/Punta_Arenas': 'America/Argentina/Buenos_Aires',
+  'Asia/Atyrau': 'Asia/Aqtau',
+  'Asia/Famagusta': 'Asia/Nicosia',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Qostanay': 'Asia/Aqtau',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+  'Europe/Saratov': 'Europe/Samara',
+  'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+/** An IANA zone, by a name or an offset that this device knows. */
+export function knownZone(timeZone) {
+  // iPhones list none of the zones at sea, whose names give their offsets with the sign turned.
+  const [, sign, hours] = /^Etc\/GMT([+-])(\d+)$/.exec(timeZone) ?? [];
+  if (sign) return `${sign === '+' ? '-' : '+'}${hours.padStart(2, '0')}:00`;
+  const elder = ELDER_ZONES[timeZone];
+  return elder && Number.isNaN(tzOffset(timeZone, new Date(0))) ? elder : timeZone;
+}
+
 /** The day on the calendar in `timeZone` at the instant `now`. */
-export const todayIn = (timeZone, now) => dayAt(now.getTime() + tzOffset(timeZone, now) * 60_000);
+export const todayIn = (timeZone, now) =>
+  dayAt(now.getTime() + tzOffset(knownZone(timeZone), now) * 60_000);
 
 /** The number of nights between two days. */
 export const nightsOf = ({ checkIn, checkOut }) =>
