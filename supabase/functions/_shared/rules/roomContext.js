@@ -1,4 +1,5 @@
 import { readRoom } from './roomFacts.js';
+import { inferFacts } from './roomInference.js';
 import { BUILDINGS, CLASSES, HOUSES, SETTINGS, WATERS } from './roomVocabulary.js';
 import { hasAny, KNOWN_WORDS, mentionsRate, plainWording } from './roomWords.js';
 
@@ -87,7 +88,7 @@ function withImpliedView(room, hotelViews) {
  *   and `sleeps` are kept only where they matter.
  */
 export function readHotel(names) {
-  const rooms = readWithoutPlans(names);
+  const rooms = inferFacts(readWithoutPlans(names));
   const wordings = new Set(rooms.map((room) => room.wording));
   const views = new Set(rooms.flatMap((room) => room.views).map(oneSea));
   const alsoWithSofa = new Set(

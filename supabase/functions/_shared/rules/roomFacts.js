@@ -31,7 +31,19 @@ import { hasAny, KNOWN_WORDS, plainWording, statedSize } from './roomWords.js';
 
 const BRACKETS = /\([^()]*\)/g;
 const LINKS = ['and', 'or', 'with', 'of', 'to', ','];
-const SAYS_NOTHING = [...LINKS, 'room', 'guest', 'standard', 'bed', 'beds', 'bedroom', 'view', ''];
+const SAYS_NOTHING = [
+  ...LINKS,
+  'room',
+  'guest',
+  'standard',
+  'bed',
+  'beds',
+  'bedroom',
+  'view',
+  'shower',
+  '',
+];
+const BATH_FIXTURES = ['bathtub', 'shower'];
 
 const anyOf = (words) => `(?:${[...words].join('|')})`;
 const pattern = (source) => new RegExp(` ${source}(?= )`, 'g');
@@ -49,9 +61,10 @@ const PATTERNS = {
   bedCount: pattern('([12]) beds?'),
   largeBed: pattern('large-bed'),
   viewOf: pattern(`((?:${EXTENT} )?)view of((?: (?:or |and )?${OWN_WORD})+(?: tower)?)`),
+  extentBeforeName: pattern(`(${EXTENT}) (${OWN_WORD}) (${OWN_WORD} view)`),
   viewName: new RegExp(` (?:room|with|,) (${OWN_WORD}) ${OWN_WORD} view `),
   view: pattern(
-    `((?:${EXTENT} )?)((?:${OWN_WORD} (?:or|and) )?${OWN_WORD}(?: tower)?)( side)? view`,
+    `((?:${EXTENT} )?)((?:${OWN_WORD} (?:or|and) )?${OWN_WORD}(?: tower)?)(?: (side|partial))? view`,
   ),
   bareView: pattern(`(${EXTENT}) view`),
 };
@@ -63,9 +76,10 @@ function readBeds(take) {
   const [choice] = take(PATTERNS.bedChoice);
   const mentions = take(PATTERNS.bed).map(([, count, size, noun]) => ({ count, size, noun }));
   const called = mentions.filter(({ count, noun }) => !count && !noun).map(({ size }) => size);
-  for (const [, count] of take(PATTERNS.bedCount)) called.push(count === '2' ? 'twin' : 'double');
+  const bedCounts = take(PATTERNS.bedCount).map(([, count]) => (count === '2' ? 'twin' : 'double'));
 
-  const soldAs = called.filter((size) => size in LOOSE_BEDS);
+  // In "Double room, 2 beds" the count overrides the title.
+  const soldAs = bedCounts.length ? bedCounts : called.filter((size) => size in LOOSE_BEDS);
   const counted = mentions
     .filter(({ count, noun }) => count || noun)
     .map(({ count, size, noun }) => {
@@ -73,7 +87,7 @@ function readBeds(take) {
       return `${count ?? implied} ${sizeOf(size)}`;
     });
   const named = called
-    .filter((size) => size !== 'single' && !soldAs.includes(size))
+    .filter((size) => size !== 'single' && !(size in LOOSE_BEDS))
     .map((size) => `1 ${size}`);
   const offered = choice?.[0].replace(/single/g, 'twin') ?? '';
   // To a wholesaler, "twin beds" are any two beds and a "full double bed" is any one bed for two.
@@ -87,14 +101,17 @@ function readBeds(take) {
     unique(counted.length ? counted : named)
       .sort()
       .join('+') ||
-    (largeBed && 'large-bed') ||
+    ((largeBed || bedCounts.join() === 'double') && 'large-bed') ||
     unique(soldAs).sort().join('|');
   return { beds, soldAs, isSingle: called.includes('single') || beds === '1 single' };
 }
 
 function readViews(take) {
   const mentions = [...take(PATTERNS.viewOf), ...take(PATTERNS.view)].map(
-    ([, extent, sights, side]) => ({ extent: side ? 'side ' : extent, sights: sights.trim() }),
+    ([, prefix, sights, suffix]) => ({
+      extent: suffix ? `${suffix} ` : prefix,
+      sights: sights.trim(),
+    }),
   );
   const extents = take(PATTERNS.bareView).map(([, extent]) => extent);
   // "Lake View King, lake and hill views" only enlarges on the view in its name.
@@ -135,10 +152,12 @@ export function readRoom(name) {
   const bedrooms = Number(take(PATTERNS.bedrooms)[0]?.[1] ?? 0);
   const { beds, soldAs, isSingle } = readBeds(take);
   const viewName = PATTERNS.viewName.exec(rest)?.[1] ?? '';
+  rest = rest.replace(PATTERNS.extentBeforeName, ' $2 $1 $3');
   const views = unique(readViews(take)).sort();
   const left = unique([...rest.split(' '), isSingle ? 'single' : '']);
   const isAccessible = left.some(
-    (word) => word === 'accessible' || (word !== 'bathtub' && ACCESS_AIDS.includes(word)),
+    (word) =>
+      word === 'accessible' || (!BATH_FIXTURES.includes(word) && ACCESS_AIDS.includes(word)),
   );
   const aids = isAccessible ? ACCESS_AIDS.filter((aid) => left.includes(aid)) : [];
   const words = unique([...left, isAccessible ? 'accessible' : '']).filter(

@@ -3,7 +3,7 @@ import { list } from './roomVocabulary.js';
 /** Wording about the rate, not the room. Unknown words after it are about the rate too. */
 export const RATE_TERMS = list(`room only, accommodation only, ro, bb, hb, fb, ai, b and b,
   bed and breakfast, bed breakfast, room and breakfast, no breakfast, without breakfast,
-  with breakfast, breakfast, bkfst, brkfst, bfast, buffet breakfast, continental breakfast,
+  with breakfast, breakfast, bkfst, brkfst, bfast, abf, buffet breakfast, continental breakfast,
   english breakfast, full english breakfast, american breakfast, full breakfast, hot breakfast,
   cooked breakfast, daily, no meals, half board, full board, all inclusive, ultra all inclusive,
   self catering, european plan, refundable, non refundable, not refundable, fully refundable,
@@ -12,7 +12,9 @@ export const RATE_TERMS = list(`room only, accommodation only, ro, bb, hb, fb, a
   long stay, save, advance purchase, advanced purchase, early bird, early booking, last minute,
   best available, best flexible, member, members, club member, club members, free, complimentary,
   included, no resort fee, no resort fees, no resort charge, kids club, kids club access,
-  waterpark, waterpark access`);
+  waterpark, waterpark access, comp, unlimited, fit, only room, early check in,
+  late check out, easy access to, solo alojamiento, desayuno, petit dejeuner, no reembolsable,
+  non remboursable, non rimborsabile`);
 
 /** The same, but unknown words before these go with them: "Winter sale", "$50 dining credit". */
 export const RATE_NOUNS = list(`dinner, lunch, meal, meals, cancellation, rate, rates, room rate,
@@ -20,7 +22,8 @@ export const RATE_NOUNS = list(`dinner, lunch, meal, meals, cancellation, rate, 
   promotion, offer, special offer, deal, discount, off, sale, fee, fees, resort fee,
   resort fees, resort charge, tax, taxes, credit,
   wifi, premium wifi, internet, wireless internet, parking, transfer, transfers, airport transfer,
-  seaplane transfer, speedboat transfer, luxury boat, luxury car`);
+  seaplane transfer, speedboat transfer, luxury boat, luxury car, shuttle, drink, drinks, snacks,
+  voucher, ticket, tickets`);
 
 /** These name a rate only in a clause of their own: "Spring Special", but not "Special Suite". */
 export const PLAN_WORDS =
@@ -33,12 +36,20 @@ export const AUDIENCES = list('family, business');
 /** What opens a list of a rate's perks. */
 export const PERK_OPENERS = list('includes, including, incl');
 
+/** Words that mark a clause as English prose, as opposed to a proper name or another language. */
+export const PROSE_MARKERS = list('from, to, near, enjoy, our, your');
+
+/** Words that make a clause a restriction on the room, however much it reads like advertising. */
+export const RESTRICTION_WORDS = list(`no, not, non, without, shared, located, main, separate,
+  outside, stairs, residents`);
+
 /** Words that say nothing about which room it is. A brand's own name is its standard room. */
 export const FILLERS = list(`the, an, in, at, on, for, x, size, sized, type, category, plan,
   location, level, only, access, exclusive access, non smoking, no smoking, non smoker, smoke free,
   smoking or non smoking, ns, nsmk, nosmok, multiple beds, fridge, mini fridge, refrigerator, mini refrigerator, minibar,
   microwave, tv, hdtv, premium bedding, en suite, living room, living area, lounge area, chaise lounge, lounge chair,
-  sitting area, private bathroom, air conditioning, air conditioned, from balcony,
+  sitting area, private bathroom, private bath, 1 bathroom, comfortable, ac, air conditioner,
+  air conditioning, air conditioned, from balcony,
   from balcony or patio, bed type is, subject to availability, extra bed not included, single use,
-  double use, sole use, single occupancy, double occupancy, fairmont, hilton, hyatt, marriott,
+  double use, dus, sole use, single occupancy, double occupancy, fairmont, hilton, hyatt, marriott,
   melia, novotel, radisson, sheraton, sofitel, westin`);

@@ -12,10 +12,10 @@ export const SPELLINGS = {
   and: list('and a, et, und'),
   or: list('ou, oder'),
   room: list(`rooms, rm, guest room, guest rooms, accommodation, chambre, habitacion, zimmer,
-    camera, quarto`),
+    camera, quarto, private room`),
   bed: list('bd, size bed, sized bed, murphy bed, wall bed, lit, cama'),
   beds: list('bds, size beds, sized beds, murphy beds, wall beds, murphy wall beds, lits, camas'),
-  bedroom: list('bedrooms, bedrm, bedrms, bdrm, bdrms, bdr, br, bedroomed'),
+  bedroom: list('bedrooms, bedrm, bedrms, bdrm, bdrms, bdr, br, bhk, bedroomed'),
   king: list(
     'kng, kg, kings, king size, california king, cal king, super king, extra large double',
   ),
@@ -27,15 +27,16 @@ export const SPELLINGS = {
   quadruple: list('quad'),
   'king bed': list('kingbed'),
   'queen bed': list('large double bed, double queen bed, double queen size bed, double queen size'),
-  'double bed': list('full bed, double double bed'),
+  'double bed': list('full bed, double double bed, lit double, cama doble, letto matrimoniale'),
   'large-bed': list('full double bed, 1 large bed, one large bed, grand lit'),
   'twin bed': list('twin or single bed'),
-  'twin beds': list('twin or single beds, separate beds'),
+  'twin beds': list('twin or single beds, separate beds, lits jumeaux, lits simples'),
   'double beds': list('full beds'),
   '1 king': list('single king, 1 k'),
   '1 queen': list('single queen, 1 q'),
   '2 queen': list('double queen, queen queen, 2 q, qq'),
-  '2 double': list('double double, dbl dbl, 2 d'),
+  '2 beds': list('2 large beds'),
+  '2 double': list('double double, dbl dbl, 2 d, 2 full, two full'),
   'double or twin': list('1 or 2 beds, 2 or 1 bed, one or two beds, double twin, twin double'),
   sofa: list(`sofa bed, sofa beds, sofa sleeper, sleeper sofa, pull out sofa bed, pull out sofa,
     pull out couch, couch, sofabd`),
@@ -48,13 +49,15 @@ export const SPELLINGS = {
   comfort: list('confort, komfort'),
   cosy: list('cozy'),
   large: list('larger'),
+  'extra-large': list('xl'),
   economy: list('econ, economic'),
   family: list('fam, familiale, familiar'),
   junior: list('jr, jnr'),
   suite: list('ste, suites'),
   studio: list('studio apartment, studio suite, estudio'),
   apartment: list('apt, appartement, apartamento'),
-  'bedroom apartment': list('bed apartment, bed apt'),
+  '1 bedroom suite': list('2 room suite, two room suite'),
+  'bedroom apartment': list('bed apartment, bed apt, bedroom flat'),
   villa: list('villas'),
   pavilion: list('pavillion'),
   dormitory: list('dorm'),
@@ -72,6 +75,12 @@ export const SPELLINGS = {
   'garden view': list('gv'),
   seafront: list('sea front view, front sea view'),
   oceanfront: list('ocean front view, front ocean view'),
+  'courtyard view': list(`patio view, patio views, inner courtyard view, interior courtyard view,
+    yard view, vue cour`),
+  'panoramic view': list('panorama view'),
+  'golf view': list('golf course view'),
+  'eiffel tower': list('tour eiffel'),
+  interior: list('inner, internal, inside, interior facing'),
   harbour: list('harbor'),
   ocean: list('ocn'),
   city: list('ville, ciudad'),
@@ -84,7 +93,7 @@ export const SPELLINGS = {
   floor: list('floors, flr'),
   balcony: list('balc, balcon, balconies, private balcony, full balcony'),
   'french-balcony': list('juliet balcony, juliette balcony'),
-  terrace: list('terrasse, terraza, private terrace'),
+  terrace: list('terrasse, terraza, terrazza, private terrace'),
   patio: list('private patio'),
   'private-pool': list('own pool, private swimming pool'),
   pool: list('swimming pool'),
@@ -95,21 +104,25 @@ export const SPELLINGS = {
   kitchen: list('kitchenette, full kitchen'),
   annex: list('annexe, annex building'),
   'no-window': list('windowless, no windows, without window, without windows'),
-  'no-air-conditioning': list('non ac, no ac, without ac, without air conditioning'),
+  'no-air-conditioning': list(`non ac, no ac, without ac, without air conditioning,
+    no air conditioner, non air conditioned`),
   'pet-friendly': list('pet, pets, pets allowed'),
-  renovated: list('newly renovated, refurbished'),
+  renovated: list('newly renovated, refurbished, newly refurbished, remodeled'),
   building: list('bldg'),
   tower: list('twr'),
 
   club: list('club level, club floor'),
   'lounge-access': list(`lounge, club access, club lounge, club lounge access, executive lounge,
-    executive lounge access, business lounge, business lounge access, concierge lounge access`),
+    executive lounge access, business lounge, business lounge access, concierge lounge access,
+    m club lounge, m club lounge access, club benefits, lounge benefits, club millesime access`),
   'beach club': list('beach club access'),
   accessible: list(`acc, ada, disability access, disabled access, disabled, handicap, handicapped,
-    wheelchair, wheelchair access, adapted, barrier free`),
-  mobility: list('reduced mobility, mobility impaired'),
+    wheelchair, wheelchair access, adapted, barrier free, easy access`),
+  mobility: list('reduced mobility, mobility impaired, people with reduced mobility'),
   hearing: list('hearing impaired, communications'),
   'roll-in-shower': list('roll in, ri shower, roll in shwr, ri shwr'),
+  'transfer-shower': [],
+  shower: list('shwr, walk in shower, rain shower'),
   bathtub: list('tub, soaking tub'),
   'shared-bathroom': list('shared bath, shared facilities'),
   'external-bathroom': list('private external bathroom, external private bathroom'),
@@ -120,7 +133,7 @@ export const SPELLINGS = {
 export const CLASSES = list(`economy, budget, basic, classic, comfort, superior, deluxe, premium,
   premier, luxury, executive, business, club, concierge, signature, grand, royal,
   presidential, family, corner, connecting, plus, small, compact, cosy, petite, mini, large,
-  spacious`);
+  extra-large, spacious`);
 
 /** Classes that come with the lounge, whether or not a seller says so. */
 export const LOUNGE_CLASSES = list('club, executive, concierge');
@@ -158,7 +171,9 @@ export const FEATURES = list(`seafront, oceanfront, beachfront, lakefront, river
   no-air-conditioning, smoking, accessible`);
 
 /** How an accessible room is equipped. */
-export const ACCESS_AIDS = list('mobility, hearing, roll-in-shower, bathtub');
+export const ACCESS_AIDS = list(
+  'mobility, hearing, roll-in-shower, transfer-shower, shower, bathtub',
+);
 
 export const VIEW_EXTENTS = list('partial, side, front, full, direct, prime, panoramic');
 

@@ -3,9 +3,12 @@ import {
   FILLERS,
   PERK_OPENERS,
   PLAN_WORDS,
+  PROSE_MARKERS,
   RATE_NOUNS,
   RATE_TERMS,
+  RESTRICTION_WORDS,
 } from './roomNoise.js';
+import { normalizeNotation } from './roomNotation.js';
 import {
   ACCESS_AIDS,
   BED_SIZES,
@@ -13,6 +16,7 @@ import {
   CLASSES,
   FEATURES,
   KINDS,
+  SIGHTS,
   SPELLINGS,
   VIEW_EXTENTS,
 } from './roomVocabulary.js';
@@ -20,6 +24,7 @@ import { foldText } from './text.js';
 
 const LONGEST_PHRASE = 4;
 const LONGEST_OWN_NAME = 2;
+const MIN_ADVERTISING_WORDS = 4;
 const SQUARE_FEET_IN_A_METRE = 10.764;
 // Shorter words that differ by a letter are too often different words.
 const MENDABLE = /^[a-z]{7,13}$/;
@@ -28,6 +33,7 @@ const RATE_NOUN = '<noun>';
 const PERKS = '<perks>';
 
 const FLOOR_AREA = /\d[\d.,\s–-]{0,12}(?:sq\.? ?(?:m|ft)\b|m2\b|(?:m|ft)²|square (?:me|f)\w+)/gi;
+const FURNISHING = /\b(?:wi-?fi|hdtvs?|refrigerator|fridge|microwave)\b/i;
 const SEASON = /\b(room|bedroom|suite|villa) (?:20)?[23]\d\/(?:20)?[23]\d\s*$/i;
 const PARTY =
   /\b(?:(?:up to |max |\d (?:or|to) )?\d+ (?:adults?|child|children|guests?|people|persons?|pax)|(?:sleeps|capacity) \d+)\b/g;
@@ -55,6 +61,7 @@ const LOOSE_END = /(?:^| )(?:with|and|or)$/;
 const MEANINGS = new Map(
   [
     ...[...KNOWN_WORDS].map((word) => [word, [word]]),
+    ...SIGHTS.map((sight) => [`${sight} view`, [`${sight} view`]]),
     ...Object.entries(SPELLINGS).map(([meaning, others]) => [meaning, [meaning, ...others]]),
     [RATE_TERM, RATE_TERMS],
     [RATE_NOUN, RATE_NOUNS],
@@ -135,7 +142,7 @@ const wordsOf = (clause) =>
     .map(mended);
 
 const clausesOf = (text) =>
-  text
+  normalizeNotation(text)
     .replace(FLOOR_AREA, ' ')
     .replace(/<\/?[a-z]+ ?\/?>|&nbsp;|[™®]/gi, ' ')
     .replace(SEASON, '$1')
@@ -148,13 +155,27 @@ const clausesOf = (text) =>
     .map((clause) => translate(wordsOf(clause)))
     .filter((words) => words.length > 0);
 
-// Reservation systems give a room's name, then its floor area, then a list of its furnishings.
+// "Just steps from the old market": too long for a proper name, and with no fact about the room.
+function isAdvertising(text) {
+  const words = clausesOf(text).flatMap(withoutRate);
+  if (words.some(isKnown) || hasAny(words, RESTRICTION_WORDS)) return false;
+  return words.length >= MIN_ADVERTISING_WORDS && hasAny(words, PROSE_MARKERS);
+}
+
+function removeAdvertising(name) {
+  const [title, ...suffixes] = name.split(/ [-–—] /);
+  if (suffixes.length === 0 || !clausesOf(title).flat().some(isKnown)) return name;
+  return [title, ...suffixes.filter((suffix) => !isAdvertising(suffix))].join(' - ');
+}
+
+// Reservation systems give a room's name, then perhaps its floor area, then its furnishings.
 function withoutFurnishings(name) {
   const clauses = aboutTheRoom(clausesOf(name));
-  const areaAt = name.search(FLOOR_AREA);
-  if (areaAt < 0) return clauses;
-  const title = aboutTheRoom(clausesOf(name.slice(0, areaAt)));
-  const rest = aboutTheRoom(clausesOf(name.slice(areaAt)));
+  const areaIndex = name.search(FLOOR_AREA);
+  const listIndex = areaIndex < 0 ? name.search(FURNISHING) : areaIndex;
+  if (listIndex < 0) return clauses;
+  const title = aboutTheRoom(clausesOf(name.slice(0, listIndex)));
+  const rest = aboutTheRoom(clausesOf(name.slice(listIndex)));
   const kept = rest.map(gist);
   const isProse = rest.flat().length - kept.flat().length > LONGEST_OWN_NAME;
   return isProse && title.flat().some(isKnown) ? [...title, ...kept] : clauses;
@@ -165,7 +186,7 @@ function withoutFurnishings(name) {
  * "DLX Two Queens, Seaview - BB" gives "deluxe 2 queen , sea view".
  */
 export const plainWording = (name) =>
-  withoutFurnishings(name)
+  withoutFurnishings(removeAdvertising(name))
     .map((words) => words.join(' ').replace(LOOSE_END, ''))
     .filter(Boolean)
     .join(' , ');

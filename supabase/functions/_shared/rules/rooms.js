@@ -1,10 +1,16 @@
+import {
+  areBedsCompatible,
+  filterByPreferredBeds,
+  getBedRank,
+  hasBedConflict,
+} from './roomBeds.js';
 import { indexBy, oneSea, readHotel } from './roomContext.js';
 import { roomLabel } from './roomLabel.js';
 import {
   BUILDINGS,
+  CLASSES,
   HOUSES,
   KINDS,
-  LOOSE_BEDS,
   LOUNGE_CLASSES,
   PARTY_SIZES,
   SETTINGS,
@@ -25,7 +31,7 @@ const SYNONYMS = new Map([
 const ON_THE_SEA = ['seafront', 'oceanfront', 'beachfront'];
 
 /** The words of a name that tell its room from others, in a form that sellers agree on. */
-function tellingWords({ words, views, bedrooms }) {
+function tellingWords({ name, words, views, bedrooms }) {
   const has = (some) => hasAny(words, some);
   const isProperName = (word) => word && !KNOWN_WORDS.has(word) && !SIGHTS.includes(word);
   const isSetting = (word) => has(BUILDINGS) || has(SETTINGS.includes(word) ? KINDS : HOUSES);
@@ -35,6 +41,10 @@ function tellingWords({ words, views, bedrooms }) {
     (views.map(oneSea).includes(oneSea(word)) && !isSetting(word)) ||
     (word === 'lounge-access' && has(LOUNGE_CLASSES)) ||
     (word === 'suite' && has(['penthouse'])) ||
+    (word === 'kitchen' && has(['apartment'])) ||
+    (word === 'house' && has(['run-of-house'])) ||
+    // Marriott describes any class above its standard one as a "Larger Guest room".
+    (word === 'large' && /larger/i.test(name) && has(CLASSES.filter((other) => other !== word))) ||
     (PARTY_SIZES.includes(word) && bedrooms > 1);
   // A "Pool Villa" has a pool of its own, where a "Pool Room" may only be near the hotel's.
   const isOwnPool = (word) => word === 'private-pool' && has([...HOUSES, 'suite']);
@@ -63,14 +73,6 @@ function comparable(room) {
   };
 }
 
-function bedsFit({ beds, words }, group) {
-  const theirs = group[0].beds;
-  // A room is for two unless its name says otherwise.
-  if (!beds) return !/bunk|[3-9]/.test(theirs) || hasAny(words, ['family', ...KINDS]);
-  if (beds === theirs || theirs.includes('|')) return beds === theirs;
-  return LOOSE_BEDS[beds]?.includes(theirs) || group.some(({ soldAs }) => soldAs.includes(beds));
-}
-
 const agree = (a, b, vague = ['']) => a === b || vague.includes(a) || vague.includes(b);
 
 const isOnWater = (a, b) => a.view === 'water' && WATERS.includes(b.view);
@@ -83,29 +85,19 @@ const detailsFit = (a, b) =>
   ['building', 'equipment', 'area', 'sleeps'].every((fact) => agree(a[fact], b[fact]));
 
 const fits = (room, group) =>
-  bedsFit(room, group) && group.every((member) => detailsFit(room, member));
+  areBedsCompatible(room, group) && group.every((member) => detailsFit(room, member));
 
-// To name no bed is to leave the choice open, and a plain "Twin" most likely has two singles.
-const LIKELIEST_BEDS = {
-  double: ['1 double', 'large-bed'],
-  twin: ['2 single'],
-  'large-bed': ['1 double'],
-};
-const saysTheSame = (fact, ours, theirs) =>
-  ours === theirs ||
-  (fact === 'sofa' && !ours && theirs === 'none') ||
-  (fact === 'beds' &&
-    (ours ? LIKELIEST_BEDS[ours]?.includes(theirs) : theirs === 'double' || theirs.includes('|')));
+function filterByFact(fact, room, groups) {
+  if (fact === 'beds') return filterByPreferredBeds(room, groups);
+  const values = fact === 'sofa' && !room.sofa ? ['', 'none'] : [room[fact]];
+  return groups.filter(([first]) => values.includes(first[fact]));
+}
 
 function castsDoubt(other, room, home) {
   // "With a view" may be any view that its class has, with whatever beds that one is on sale.
   const hasThirdView = ![room.view, home[0].view].includes(other.view);
   if (room.view === 'any' && other.ownName === room.ownName && hasThirdView) return true;
-  // A "Queen" may have two of them.
-  if (room.beds === 'large-bed' && home[0].beds === '1 queen' && other.beds === '2 queen')
-    return true;
-  const differs = !detailsFit(other, room) || (room.beds === 'double' && other.beds === 'twin');
-  return differs && fits(other, home);
+  return detailsFit(other, room) ? hasBedConflict(room, other, home) : fits(other, home);
 }
 
 /** The one group that a room can belong to; none where it could as well belong to another. */
@@ -114,19 +106,18 @@ function homeFor(room, variants, placed) {
   let homes = groups.filter((group) => group && fits(room, group));
   for (const fact of DETAILS) {
     if (homes.some(([first]) => first[fact] !== homes[0][0][fact])) {
-      homes = homes.filter(([first]) => saysTheSame(fact, room[fact], first[fact]));
+      homes = filterByFact(fact, room, homes);
     }
   }
   const isSure = homes.length === 1 && !variants.some((other) => castsDoubt(other, room, homes[0]));
   return isSure ? homes[0] : null;
 }
 
-const bedDetail = ({ beds }) => (beds === 'double' ? 1 : beds in LOOSE_BEDS ? 2 : beds && 3);
 const viewDetail = ({ view }) => Number(!['any', 'water'].includes(view));
 const sofaDetail = ({ sofa }) => (sofa === 'any' ? 1 : sofa && 2);
 
 const fullestFirst = (a, b) =>
-  bedDetail(b) - bedDetail(a) ||
+  getBedRank(b) - getBedRank(a) ||
   viewDetail(b) - viewDetail(a) ||
   b.shortName.length - a.shortName.length ||
   b.ownName.length - a.ownName.length ||

@@ -1,0 +1,76 @@
+import { KINDS, LOOSE_BEDS, PARTY_SIZES } from './roomVocabulary.js';
+import { hasAny } from './roomWords.js';
+
+// Rooms that the hotel makes up with either one large bed or two singles.
+const SIZED_CONVERTIBLES = ['king|twin', 'queen|twin'];
+const CONVERTIBLES = ['double|twin', ...SIZED_CONVERTIBLES];
+const TWO_SINGLES = ['twin', '2 single'];
+
+// For each imprecise `beds` value, the values that it most probably means, in priority order.
+const PREFERRED_BEDS = {
+  double: [['1 double', 'large-bed'], CONVERTIBLES],
+  twin: [['2 single']],
+  'large-bed': [['1 double']],
+};
+
+/** Sort key: a room with a higher rank starts a group, and one with a lower rank may join it. */
+export function getBedRank({ beds }) {
+  if (CONVERTIBLES.includes(beds)) return beds === 'double|twin' ? 4 : 5;
+  if (beds in LOOSE_BEDS) return beds === 'double' ? 1 : 2;
+  if (beds.includes('+')) return 4;
+  return beds ? 3 : 0;
+}
+
+function listConfigurations(convertible) {
+  const [size] = convertible.split('|');
+  const largeBeds = size === 'double' ? LOOSE_BEDS['large-bed'] : [`1 ${size}`, '1 double'];
+  return ['double|twin', 'double', 'large-bed', ...largeBeds, ...TWO_SINGLES];
+}
+
+// The name of a room for three or more guests often states only its main bed.
+function isMainBed({ beds, words, bedrooms }, groupBeds) {
+  const hasSeveralBeds = bedrooms > 1 || hasAny(words, ['family', 'connecting', ...PARTY_SIZES]);
+  const candidates = beds === 'double' || beds === 'large-bed' ? LOOSE_BEDS['large-bed'] : [beds];
+  return hasSeveralBeds && hasAny(groupBeds.split('+'), candidates);
+}
+
+/** Whether `room.beds` can describe the beds of `group`, which are those of its first member. */
+export function areBedsCompatible(room, group) {
+  const { beds, words, largeBedOptions } = room;
+  const groupBeds = group[0].beds;
+  if (beds === groupBeds) return true;
+  // A room is for two unless its name says otherwise.
+  if (!beds) return !/bunk|[3-9]/.test(groupBeds) || hasAny(words, ['family', ...KINDS]);
+  if (CONVERTIBLES.includes(groupBeds)) return listConfigurations(groupBeds).includes(beds);
+  if (groupBeds.includes('|')) return false;
+  return (
+    [...(LOOSE_BEDS[beds] ?? []), ...largeBedOptions].includes(groupBeds) ||
+    group.some(({ soldAs }) => soldAs.includes(beds)) ||
+    isMainBed(room, groupBeds)
+  );
+}
+
+/** Of several compatible `groups`, those whose beds `room` most probably means. */
+export function filterByPreferredBeds({ beds }, groups) {
+  // A name without beds leaves the choice open.
+  if (!beds) return groups.filter(([first]) => /^(double)?$|\|/.test(first.beds));
+  const matches = [[beds], ...(PREFERRED_BEDS[beds] ?? [])].map((values) =>
+    groups.filter(([first]) => values.includes(first.beds)),
+  );
+  const soldAsSame = groups.filter((group) => group.some(({ soldAs }) => soldAs.includes(beds)));
+  return [...matches, soldAsSame].find((match) => match.length > 0) ?? [];
+}
+
+/** Whether `other`, a variant of `room`, shows that the hotel sells `group`'s beds separately. */
+export function hasBedConflict(room, other, group) {
+  if (CONVERTIBLES.includes(group[0].beds)) {
+    const isFixed = ({ beds }) => beds !== '' && !CONVERTIBLES.includes(beds);
+    const isSameBed = areBedsCompatible(room, [other]) || areBedsCompatible(other, [room]);
+    // A plain "Double" is a room for two, and guarantees no particular bed.
+    return room.beds !== 'double' && isFixed(room) && isFixed(other) && !isSameBed;
+  }
+  // A "Queen" may have two of them.
+  if (['large-bed', 'double'].includes(room.beds) && group[0].beds === '1 queen')
+    return other.beds === '2 queen';
+  return room.beds === 'double' && other.beds === 'twin' && areBedsCompatible(other, group);
+}

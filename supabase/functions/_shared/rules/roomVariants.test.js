@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { groupRooms } from './rooms.js';
+
+const getGroupIndexes = (names) =>
+  groupRooms(names)
+    .map((group) => group.names.map((name) => names.indexOf(name)).sort())
+    .sort();
+
+const MERGED_CASES = {
+  'a plain double and the only king': ['Deluxe Double Room', 'Deluxe Room, 1 King Bed'],
+  'a plain double and a double or twin': ['Comfort Double', 'Comfort Double or Twin Room'],
+  'the only fixed bed type and a double or twin': ['Comfort Twin', 'Comfort Double or Twin'],
+  'a double or twin with and without a bed size': ['Twin/Double', 'Room (2 Twin Beds or 1 King)'],
+  '"or 2 beds" and "or twin"': ['Classic 1 Double Bed or 2 Beds', 'Classic Double or Twin'],
+  '"1 bed" and a king': ['Classic Room (1 Bed)', 'Classic King'],
+  'a double with "2 beds" and two doubles': ['Double room. 2 beds.', 'Room, 2 Double Beds'],
+  "a family room's main bed and all its beds": ['Family King', 'Family, 1 King and 2 Twin Beds'],
+  'three single beds and a triple': ['Classic Room, 3 Single Beds', 'Classic Triple Room'],
+  'two queens with and without "quadruple"': ['QUADRUPLE TWO QUEEN BEDS', 'Room, 2 Queen Beds'],
+  'a bedroom count and the only kind of unit': ['Deluxe Two Bedroom', 'Deluxe 2-Bedroom Apartment'],
+  'a two-room suite and a one-bedroom suite': ['Two Room Suite', 'One-Bedroom Suite'],
+  'an apartment with and without "kitchen"': ['Apartment, Kitchen', 'Standard Apartment'],
+  'executive lounge access and the executive class': [
+    'Executive lounge access, Guest room, 1 King',
+    'Executive King Room',
+  ],
+  'a class with and without "larger guest room"': ['Deluxe, Larger Guest room', 'Deluxe Room'],
+  'a named sight with and without its noun': ['Studio (Elbe View)', 'Studio with Elbe River View'],
+  '"partial" before and after a named sight': [
+    'Suite with Partial Old Town View',
+    'Suite, Old Town Partial View',
+  ],
+  'a view written as one word and as two': ['Deluxe Lakeview', 'Deluxe Room, Lake View'],
+  'a name with and without an inventory code': ['Family Suite - FAMSTE', 'Family Suite'],
+  'a name with and without advertising': ['King - Just steps from the old market', 'King Room'],
+  'a name with and without furnishings': ['1 KING BED,WIFI- HDTV-DESK- POD COFFEE', 'King Room'],
+  'a name with and without air conditioning': ['Deluxe A/C', 'Deluxe AC Room', 'Deluxe Room'],
+  'a count with and without a leading zero': ['02 Bedroom Villa', 'Two-Bedroom Villa'],
+  'beds listed by bedroom and together': [
+    'Family room, Bedroom 1: 1 King, Bedroom 2: 2 Twin',
+    'Family Room, 1 King Bed and 2 Twin Beds',
+  ],
+  "two wordings of a hostel's private room": ['6 Bed Private', '6-Bed Room'],
+};
+
+for (const [description, names] of Object.entries(MERGED_CASES)) {
+  test(`merges ${description}`, () => {
+    assert.equal(groupRooms(names).length, 1);
+  });
+}
+
+const SEPARATE_CASES = {
+  'a double and a king that are both titles': ['Deluxe Double Room', 'Deluxe King'],
+  'a plain double, a king and a queen': ['Double Room', 'Room, 1 King Bed', 'Room, 1 Queen Bed'],
+  'a plain double and a king in a hotel with two-double rooms': [
+    'Deluxe Double Room',
+    'Deluxe Room, 1 King Bed',
+    'Club Room, 2 Double Beds',
+  ],
+  'a king, a twin and a double or twin': ['King Room', 'Twin Room', 'Double or Twin Room'],
+  'a bedroom count and two kinds of unit': ['Two Bedroom', '2-Bedroom Suite', '2-Bedroom Villa'],
+  'accessible rooms with different bathrooms': [
+    'Accessible King, Bathtub',
+    'Accessible King (with Shower)',
+    'Accessible King, Transfer Shower',
+  ],
+  'an extra-large room and its class': ['Superior Room (Extra Large)', 'Superior Double Room'],
+  'a name with and without a restriction': ['Twin - shared toilet down corridor', 'Twin Room'],
+  'a name with and without a suffix in an unknown language': [
+    'Suite - piscina privada y solarium',
+    'Suite',
+  ],
+  'a name with and without an uppercase proper name': ['SUITE - STENDHAL', 'Suite'],
+  '"easy access to" a place and an accessible room': [
+    'King - Easy access to the metro',
+    'Accessible King',
+  ],
+};
+
+for (const [description, names] of Object.entries(SEPARATE_CASES)) {
+  test(`separates ${description}`, () => {
+    assert.equal(groupRooms(names).length, names.length);
+  });
+}
+
+test('a double or twin never links a double to a twin', () => {
+  const names = ['Double or Twin Room', 'Double Room', 'Twin Room'];
+  assert.deepEqual(getGroupIndexes(names), [[0, 1], [2]]);
+});
+
+test('a group that includes a double or twin is labelled with the choice of beds', () => {
+  const [group] = groupRooms(['Comfort Twin', 'Comfort Double or Twin']);
+  assert.equal(group.label, 'Comfort Double or Twin');
+});
