@@ -42,7 +42,6 @@ async function readCities(client) {
 /** Each step is a transaction that can be repeated, so an interrupted part just starts again. */
 async function loadPart(client, { keep, builds }, picturesUrl, report) {
   report(0, 'destinations');
-  await loadExchangeRates(client, exchangeRates());
   await loadDestinations(client, { keep });
   const cities = planCities(await readCities(client)).filter(builds);
   const ofCities = (list) =>
@@ -85,6 +84,9 @@ export const loadSample = ({ picturesUrl, size }) =>
     if (state.picturesUrl !== picturesUrl) {
       await movePictures(client, state.picturesUrl, picturesUrl);
     }
+
+    // Loaded on every start, because `current_exchange_rates` omits expired rates.
+    await loadExchangeRates(client, exchangeRates());
 
     for (const part of PARTS[size].filter(({ name }) => !state.parts.includes(name))) {
       const format = `Sample catalogue, ${part.name} {bar} {percentage}% {duration}s {step}`;

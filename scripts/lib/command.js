@@ -10,3 +10,13 @@ export async function runCommand(body) {
     process.exitCode = 1;
   }
 }
+
+/**
+ * Parses `process.argv` with a commander program and runs the selected action.
+ * @param {import('commander').Command} program
+ */
+export function runProgram(program) {
+  // npm sets the working directory to the project root; path arguments are relative to INIT_CWD.
+  process.chdir(process.env.INIT_CWD ?? '.');
+  return runCommand(() => program.parseAsync());
+}

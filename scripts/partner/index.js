@@ -1,7 +1,7 @@
 // `npm run partner`: manages the sources that searches ask.
 import { Option, program } from 'commander';
 import { PROTOCOLS } from '../../supabase/functions/_shared/sources/search.js';
-import { runCommand } from '../lib/command.js';
+import { runProgram } from '../lib/command.js';
 import { withDatabase } from '../lib/database.js';
 import { check } from './check.js';
 import { add, list, setEnabled } from './manage.js';
@@ -65,4 +65,4 @@ program
   .option('--json', 'print JSON, with totals in minor units')
   .action(read);
 
-await runCommand(() => program.parseAsync());
+await runProgram(program);

@@ -1,5 +1,4 @@
 import { readFile } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { minorDigits, toMajor } from '@roomwren/rules/money';
 import { offerGate } from '../../supabase/functions/_shared/sources/admit.js';
 import {
@@ -20,7 +19,7 @@ const ANY_DAY = '2000-01-01';
 
 async function readText(path) {
   try {
-    const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path));
+    const bytes = await readFile(path);
     const declared = /^<\?xml[^>]+encoding=["']((?:iso|windows)[\w-]+)/i.exec(
       bytes.toString('latin1', 0, 100),
     );
@@ -41,7 +40,7 @@ const namesOf = ({ hotelId, room, plan = '' }) => ({
 const whyEmpty = (xml) => ['The reply has no RoomStay', ...remarksOf(findReply(xml))].join(': ');
 
 /** What a search would make of a reply, in either protocol, had it come when it was saved. */
-export function readReply(text, options) {
+function readReply(text, options) {
   const skipped = [];
   const onSkip = (reason, offer) => skipped.push({ ...namesOf(offer), reason });
   const isXml = /^\s*</.test(text);

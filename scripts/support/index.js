@@ -1,7 +1,7 @@
 // `npm run support`: what travellers wrote, and the bookings that need a person.
 import { isDay, shiftDay, todayIn } from '@roomwren/rules/stay';
 import { InvalidArgumentError, program } from 'commander';
-import { runCommand } from '../lib/command.js';
+import { runProgram } from '../lib/command.js';
 import { writeCsv } from '../lib/csv.js';
 import { withDatabase } from '../lib/database.js';
 import { readFeedback, readStuckBookings, resolveBooking, retryCancellation } from './queues.js';
@@ -71,4 +71,4 @@ program
     );
   });
 
-await runCommand(() => program.parseAsync());
+await runProgram(program);

@@ -78,11 +78,13 @@ create policy "Anyone reads tips" on public.room_tips for select using (true);
 create policy "Anyone reads exchange rates" on public.exchange_rates for select using (true);
 
 -- Each currency's newest rate, as { "USD": { "perEuro": 1.08, "asOf": "2027-01-04" } }.
+-- Rates older than 45 days are omitted: a stale rate could select the wrong lowest offer. The limit
+-- still admits tables that are published monthly.
 create function public.current_exchange_rates() returns jsonb
 language sql stable set search_path = '' as $$
   select coalesce(jsonb_object_agg(currency, jsonb_build_object('perEuro', per_euro, 'asOf', as_of)), '{}')
   from (
     select distinct on (currency) * from public.exchange_rates
-    where as_of <= current_date + 1 order by currency, as_of desc
+    where as_of between current_date - 45 and current_date + 1 order by currency, as_of desc
   ) newest
 $$;

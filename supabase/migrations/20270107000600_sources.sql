@@ -26,7 +26,9 @@ create table public.source_hotels (
   source_id text not null references public.sources on delete cascade,
   hotel_id integer not null references public.hotels on delete cascade,
   partner_hotel_id text not null,
-  primary key (hotel_id, source_id)
+  primary key (hotel_id, source_id),
+  -- Deferrable, so that one UPDATE can swap the partner ids of two hotels.
+  unique (source_id, partner_hotel_id) deferrable
 );
 
 alter table public.sources enable row level security;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
@@ -18,9 +18,9 @@ import { GUEST, recordsOf, REFUNDED_ONCE } from '../support/sales.js';
 import { call, sql } from '../support/stack.js';
 
 const account = await newAccount();
-const folder = mkdtempSync(join(tmpdir(), 'roomwren-'));
+const outputDirectory = mkdtempSync(join(tmpdir(), 'roomwren-'));
 after(async () => {
-  rmSync(folder, { recursive: true });
+  rmSync(outputDirectory, { recursive: true });
   await sql('delete from feedback where user_id = $1', [account.userId]);
   await removeAccounts(account);
 });
@@ -28,8 +28,8 @@ after(async () => {
 const support = operatorCommand('support');
 
 async function exported(...words) {
-  assert.equal((await support(...words, '--csv', join(folder, 'out.csv'))).status, 0);
-  const text = readFileSync(join(folder, 'out.csv'), 'utf8');
+  assert.equal((await support(...words, '--csv', join(outputDirectory, 'out.csv'))).status, 0);
+  const text = readFileSync(join(outputDirectory, 'out.csv'), 'utf8');
   assert.ok(text.startsWith('\uFEFF'));
   return parse(text, { bom: true, columns: true });
 }
@@ -95,4 +95,12 @@ test('once its seller relents, a refused cancellation goes through and is refund
   await support('retry-cancellation', booking.id);
   await settleAfter(1, booking);
   assert.deepEqual(await recordsOf(booking), REFUNDED_ONCE);
+});
+
+test('a relative --csv path resolves against the directory in which npm was invoked', async () => {
+  const body = { id: randomUUID(), category: 'idea', message: 'One row to export' };
+  await call(account.client, 'feedback', { body });
+  const runSupport = operatorCommand('support', { INIT_CWD: outputDirectory });
+  await runSupport('feedback', '--csv', 'relative.csv');
+  assert.ok(existsSync(join(outputDirectory, 'relative.csv')));
 });

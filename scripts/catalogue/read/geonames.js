@@ -1,5 +1,5 @@
 /** The columns of a GeoNames dump, which has tabs between them, no quoting and no header. */
-export const GEONAMES_COLUMNS = `geonameid name asciiname alternatenames latitude longitude
+const GEONAMES_COLUMNS = `geonameid name asciiname alternatenames latitude longitude
   featureclass featurecode countrycode cc2 admin1 admin2 admin3 admin4 population elevation dem
   timezone modified`.split(/\s+/);
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { shiftDay, todayIn } from '@roomwren/rules/stay';
 import { loadDestinations } from '../../../scripts/catalogue/load.js';
 import { fileOf } from '../../support/catalogueFiles.js';
 import { operatorCommand } from '../../support/command.js';
@@ -93,11 +94,51 @@ test("a source's hotel ids need that source", async () => {
   ]);
 });
 
-test('the newest imported rate is the current one, and a file of no use fails', async () => {
-  await catalogue('rates', fileOf('Date,USD,JPY,\n2026-01-05,1.1,N/A,\n2026-01-02,1.2,160,\n'));
-  assert.deepEqual((await sql('select current_exchange_rates() as rates'))[0].rates, {
-    USD: { perEuro: 1.1, asOf: '2026-01-05' },
-    JPY: { perEuro: 160, asOf: '2026-01-02' },
+const importHotelIds = (rows) =>
+  counts('hotel-ids', fileOf(`roomwren_id,partner_id\n${rows}`), '--source', 'acme');
+
+test('rows that map two hotels to one partner id are rejected', async () => {
+  const { rejections } = await importHotelIds('1,008\n2,008');
+  assert.deepEqual(rejections, [
+    { row: 2, reason: 'partner id maps to more than one hotel', value: '008' },
+    { row: 3, reason: 'partner id maps to more than one hotel', value: '008' },
+  ]);
+});
+
+test("a row that reuses another hotel's stored partner id is rejected", async () => {
+  await importHotelIds('2,007');
+  const { rejections } = await importHotelIds('1,007');
+  assert.deepEqual(rejections, [
+    { row: 2, reason: 'partner id maps to more than one hotel', value: '007' },
+  ]);
+});
+
+test('two hotels can swap partner ids in one import', async () => {
+  await importHotelIds('1,A\n2,B');
+  assert.equal((await importHotelIds('1,B\n2,A')).updated, 2);
+});
+
+const getPastDay = (dayCount) => shiftDay(todayIn('UTC', new Date()), -dayCount);
+const fetchCurrentRates = async () =>
+  (await sql('select current_exchange_rates() as rates'))[0].rates;
+
+test("each currency's newest imported rate is the current one", async () => {
+  const [newerDay, olderDay] = [getPastDay(1), getPastDay(4)];
+  await catalogue('rates', fileOf(`Date,USD,JPY,\n${newerDay},1.1,N/A,\n${olderDay},1.2,160,\n`));
+  assert.deepEqual(await fetchCurrentRates(), {
+    USD: { perEuro: 1.1, asOf: newerDay },
+    JPY: { perEuro: 160, asOf: olderDay },
   });
+});
+
+test('a rate older than 45 days is not current', async () => {
+  const rows = `${getPastDay(44)},CHF,0.93\n${getPastDay(47)},GBP,0.86`;
+  await catalogue('rates', fileOf(`date,currency,rate\n${rows}`));
+  const rates = await fetchCurrentRates();
+  assert.equal(rates.CHF.perEuro, 0.93);
+  assert.equal(rates.GBP, undefined);
+});
+
+test('a rates file without data rows exits with status 1', async () => {
   assert.equal((await catalogue('rates', fileOf('Date,USD\n'))).status, 1);
 });
