@@ -22,6 +22,17 @@ begin
     where hit.id = hit_id);
 end $$;
 
+-- Returns the 3 areas with the most hotels in the city `top_hit`, scored below it so that the city
+-- stays first. Returns no rows if `top_hit` is not a city.
+create function private.find_top_areas(top_hit private.hit) returns setof private.hit
+language plpgsql stable set search_path = '' as $$
+begin
+  return query
+  select id, (top_hit.score - 1)::real from public.destinations
+  where city_id = top_hit.id and type = 'area'
+  order by hotel_count desc, name limit 3;
+end $$;
+
 -- One plan serves every query, and it uses the indexes: left to guess how common a word is, the
 -- planner would scan a table in the hope of meeting its limit early.
 create function public.geocode(
@@ -59,6 +70,9 @@ begin
     hits := hits || array(select hit from private.mend_destinations(ways[1]) hit);
   end if;
 
+  hits := hits || array(select area from private.find_top_areas(
+    (select hit from unnest(hits) hit order by score desc, id limit 1)) area);
+
   -- Each sort of result gives way after its best few, so that none crowds the others out.
   return (
     select coalesce(jsonb_agg(private.describe_hit(id) order by score desc, id), '[]')
@@ -70,5 +84,6 @@ begin
     ) best);
 end $$;
 
-revoke all on function private.describe_hit, public.geocode from public, anon, authenticated;
+revoke all on function private.describe_hit, private.find_top_areas, public.geocode
+  from public, anon, authenticated;
 grant execute on function public.geocode to service_role;

@@ -88,6 +88,17 @@ test('a result says what and where it is', async () => {
   );
 });
 
+test('a city in first position is followed by its 3 areas with the most hotels', async () => {
+  const expectedAreas = await sql(`
+    select id from destinations where city_id = 'city-2988507' and type = 'area'
+    order by hotel_count desc, name limit 3`);
+  const actualAreas = (await results('paris')).filter(({ type }) => type === 'area');
+
+  const getSortedIds = (areas) => areas.map(({ id }) => id).sort();
+  assert.equal(actualAreas.length, 3);
+  assert.deepEqual(getSortedIds(actualAreas), getSortedIds(expectedAreas));
+});
+
 test("a hotel's whole name puts it first", async () => {
   const hotels = await sql(`
     select id::text, name from hotels join private.hotel_names named on hotel_id = id
