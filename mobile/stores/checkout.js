@@ -10,7 +10,7 @@ import { rememberBooking } from './trips';
 import { tripSchema } from './tripSchema';
 
 const EDITING = { phase: 'editing', problem: null, change: null, payment: null, bookedId: null };
-const NO_CHECKOUT = { guest: null, draft: null, attempt: null, ...EDITING };
+const NO_CHECKOUT = { guest: null, draft: null, attempt: null, deferredTrip: null, ...EDITING };
 
 /**
  * The one checkout in hand. Three fields are saved: the `guest` as last typed; the `draft`, whose
@@ -19,7 +19,8 @@ const NO_CHECKOUT = { guest: null, draft: null, attempt: null, ...EDITING };
  * - `phase`: `editing`, `starting` (Pay was pressed), `card` (its sheet is open), `confirming`,
  *   `waiting` (no outcome yet) or `unpaid` (the attempt needs a card, and no sheet is open);
  * - `problem`: why the last try ended, as `{ code, message? }`;
- * - `change`: a quote that needs a yes, as `{ quote, details? }`.
+ * - `change`: a quote that needs a yes, as `{ quote, details? }`;
+ * - `deferredTrip`: an offer selected while `attempt` was unresolved, queued to replace `draft`.
  */
 export const useCheckoutStore = createSavedStore('checkout', {
   initial: NO_CHECKOUT,
@@ -49,15 +50,21 @@ function reset(state) {
 
 export const forgetCheckout = () => reset(NO_CHECKOUT);
 
-/** Makes an offer the one in hand. What was typed for the same hotel is kept, after its tips. */
+/**
+ * Sets `trip` as the checkout's draft, preserving the special request typed for the same hotel.
+ * If an attempt for overlapping nights may have been paid, `trip` is deferred until it resolves.
+ */
 export function beginCheckout(trip) {
   const { draft, attempt } = getState();
-  // An attempt at the same nights that may have been paid for must be settled first.
-  if (attempt && draft && overlap(draft, trip) && !awaitsCard()) return;
+  if (attempt && draft && overlap(draft, trip) && !awaitsCard()) {
+    setState({ deferredTrip: trip.rateId === draft.rateId ? null : trip });
+    return;
+  }
   const tips = roomRequestFor(trip.hotel.id);
   const typed =
     draft?.hotel.id === trip.hotel.id ? draft.specialRequest.replace(draft.tips, '') : '';
-  reset({ draft: { ...trip, tips, specialRequest: `${tips} ${typed.trim()}`.trim() } });
+  const specialRequest = `${tips} ${typed.trim()}`.trim();
+  reset({ draft: { ...trip, tips, specialRequest }, deferredTrip: null });
 }
 
 /** Keeps the form as it is typed. */
@@ -76,20 +83,22 @@ function follow(payment) {
   if (booking.status === 'pending') {
     setState({ phase: pendingPhase(payment), payment });
   } else if (booking.status === 'failed') {
-    reset({ problem: { code: booking.failure } });
+    reset({ problem: { code: booking.failure, needsSupport: booking.needsSupport } });
     if (booking.failure === 'price_changed') recheck(attempt, { afterRefusal: true });
   } else {
-    reset({ draft: null, bookedId: booking.id });
+    reset({ draft: null, deferredTrip: null, bookedId: booking.id });
   }
 }
 
-function send(request) {
-  return whileLatest(sendBooking(request), follow, (error) => {
+async function send(request) {
+  await whileLatest(sendBooking(request), follow, (error) => {
     // After any other failure a booking may exist, so the attempt is kept.
     const neverBegan = isRefusal(error) || (error.code === 'rate_limited' && isAt('starting'));
     if (neverBegan) reset({ problem: error });
     else setState({ phase: 'waiting' });
   });
+  const { deferredTrip } = getState();
+  if (deferredTrip) beginCheckout(deferredTrip);
 }
 
 /** Takes a quote as the price that the traveller has seen and, given the form's details, pays it. */

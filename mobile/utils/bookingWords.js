@@ -3,6 +3,7 @@ import { formatMoney } from './money';
 
 const SHORT_PAY_CHARS = 12;
 const NOT_CHARGED = 'You have not been charged.';
+const POSSIBLY_HELD = 'An amount may still be held on your card. Our team has been told.';
 
 /**
  * Why a try at booking ended, by a booking's `failure` or an error's code. An error brings its
@@ -29,12 +30,16 @@ const SETBACKS = {
   sign_in_required: { title: 'Your sign-in has ended', next: 'signIn' },
 };
 
+/** Returns whether the gateway refused to void the payment of a failed booking. */
+export const hasUnreleasedHold = ({ needsSupport }) => needsSupport === 'hold_not_released';
+
 /** @returns {{ title: string, message: string, tone: string, next?: 'offers' | 'trips' | 'signIn' }} */
-export const setbackOf = ({ code, message }) => ({
+export const setbackOf = ({ code, message, needsSupport }) => ({
   title: "That didn't work",
   message,
   tone: 'bad',
   ...SETBACKS[code],
+  ...(hasUnreleasedHold({ needsSupport }) && { message: POSSIBLY_HELD }),
 });
 
 /** The last button before the card: the amount, and a warning where it cannot be had back. */
@@ -49,6 +54,11 @@ function refundWords({ settled, needsSupport, amount, currency }) {
   const sum = formatMoney(amount, currency);
   if (needsSupport) return `Your refund of ${sum} is held up. Our team has been told.`;
   return settled ? `We have refunded ${sum} to your card.` : `Your refund of ${sum} is on its way.`;
+}
+
+function formatFailureMessage(booking) {
+  const { title } = setbackOf({ code: booking.failure });
+  return `${title}. ${hasUnreleasedHold(booking) ? POSSIBLY_HELD : NOT_CHARGED}`;
 }
 
 const STANDINGS = {
@@ -78,11 +88,11 @@ const STANDINGS = {
     icon: 'arrow-undo',
     message: refundWords(booking),
   }),
-  failed: ({ failure }) => ({
+  failed: (booking) => ({
     label: 'Failed',
     tone: 'bad',
     icon: 'alert-circle',
-    message: `${setbackOf({ code: failure }).title}. ${NOT_CHARGED}`,
+    message: formatFailureMessage(booking),
   }),
 };
 

@@ -56,6 +56,29 @@ test('lost replies and restarts, before and after the card, end in one booking',
   expect(await accountRecords(account)).toEqual([BOOKED_ONCE]);
 });
 
+test('an offer selected during an unresolved attempt replaces it once it is known to be unpaid', async ({
+  page,
+}) => {
+  const sale = await offerOnly(193);
+  const offers = [
+    { room: 'Standard Twin', total: 200_00 },
+    { room: 'Junior Suite', total: 500_00 },
+  ];
+  await sale.steerSeller({ offers });
+  await openSale(page, sale);
+  await reachPayment(page, /^Book Standard Twin/);
+  await loseReplies(page);
+  await button(page, /^Pay /).click();
+  await expect(heading(page, 'Still confirming')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, /^Book Junior Suite/).click();
+  await expect(page.getByText('Your earlier booking here comes first')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  await expect(button(page, /^Pay €500.00/)).toBeVisible();
+});
+
 test('a silent gateway, a refusal and a silent seller each have a way on', async ({ page }) => {
   const sale = await offerOnly(191);
   await sale.steerGateway({ call: 'createIntent', mode: 'fail' });

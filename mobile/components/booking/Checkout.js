@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import useTripSync from '../../hooks/useTripSync';
 import { closeCardSheet, openCheckout, useCheckoutStore } from '../../stores/checkout';
-import { Header, Screen } from '../ui';
+import { Header, Notice, Screen } from '../ui';
 import CardSheet from './CardSheet';
 import CheckoutForm from './CheckoutForm';
 import { STATUS_BY_PHASE } from './statuses';
+import StaySummary from './StaySummary';
 
 export default function Checkout({ draft }) {
-  const { phase, payment } = useCheckoutStore();
+  const { phase, payment, deferredTrip } = useCheckoutStore();
   const sync = useTripSync();
   useEffect(() => {
     openCheckout();
@@ -20,7 +21,15 @@ export default function Checkout({ draft }) {
   if (Status) {
     return (
       <Screen header={header} aria-live="polite">
+        {deferredTrip && (
+          <Notice
+            tone="caution"
+            title="Your earlier booking here comes first"
+            message={`If it doesn't go through, we'll move on to “${deferredTrip.offer.room}”.`}
+          />
+        )}
         <Status draft={draft} payment={payment} sync={sync} />
+        <StaySummary trip={draft} />
       </Screen>
     );
   }

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { COLORS, RADIUS, SPACE } from '../../constants/theme';
 import useShare from '../../hooks/useShare';
+import { hasUnreleasedHold } from '../../utils/bookingWords';
 import { formatDeadline } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { datesWithYear, roomLabel } from '../../utils/trips';
@@ -27,7 +28,7 @@ function factsOf(booking, now) {
       cancellationFact(booking, now),
     ],
     cancelled: [sum('Paid', booking.amount), sum('Refund', booking.amount)],
-    failed: [sum('Paid', 0)],
+    failed: [hasUnreleasedHold(booking) ? sum('Still to release', booking.amount) : sum('Paid', 0)],
   };
   const stay = { label: 'Stay', value: datesWithYear(booking.stay, { weekdays: true }) };
   return [stay, ...byStatus[booking.status]];

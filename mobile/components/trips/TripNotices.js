@@ -12,12 +12,13 @@ export default function TripNotices() {
   const unfinished = useCheckoutStore(({ attempt, draft, payment }) =>
     attempt && !payment?.booking.isTrip ? draft : null,
   );
+  const isUnpaid = useCheckoutStore(({ phase }) => phase === 'unpaid');
   return (
     <>
       {unfinished && (
         <Notice
           tone="caution"
-          title="Finish your booking"
+          title={isUnpaid ? 'Finish your booking' : 'Still confirming your booking'}
           message={unfinished.hotel.name}
           action={{ title: 'Continue', onPress: () => router.push('/booking') }}
         />

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { bookingWith } from '../../jest/trips';
-import { payWords } from '../../utils/bookingWords';
+import { payWords, standingOf } from '../../utils/bookingWords';
 import HandoffCard from './HandoffCard';
 import Ticket from './Ticket';
 
@@ -22,6 +22,27 @@ test("a Tokyo deadline shows in the hotel's time and the phone's", () => {
 
   rerender(<Ticket booking={booking} now={inLosAngeles('08:00')} />);
   expect(screen.getByText('Non-refundable since')).toBeOnTheScreen();
+});
+
+describe('a failed booking whose payment could not be voided', () => {
+  const failedBooking = bookingWith({
+    status: 'failed',
+    step: 'released',
+    failure: 'refused',
+    needsSupport: 'hold_not_released',
+  });
+
+  test('has a status message that mentions the hold', () => {
+    expect(standingOf(failedBooking).message).toBe(
+      'The seller turned this booking down. An amount may still be held on your card. Our team has been told.',
+    );
+  });
+
+  test('shows the held amount on its ticket', () => {
+    render(<Ticket booking={failedBooking} now={inLosAngeles('07:59')} />);
+    expect(screen.getByText('Still to release')).toBeOnTheScreen();
+    expect(screen.getByText('$138.00')).toBeOnTheScreen();
+  });
 });
 
 test('the last button says non-refundable once the deadline has passed', () => {

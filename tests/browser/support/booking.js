@@ -22,10 +22,10 @@ export async function openSale(page, { hotel, stay }, answers) {
   await page.goto(`/hotel/${hotel.id}?${new URLSearchParams(stayParams(stay))}`);
 }
 
-/** Presses Book as a guest, signs in to a new account and fills the guest form. */
-export async function reachPayment(page) {
+/** Presses the button matching `bookButtonName` as a guest, signs in to a new account and fills the guest form. */
+export async function reachPayment(page, bookButtonName = /^Book /) {
   const account = await newAccount();
-  await button(page, /^Book /).click();
+  await button(page, bookButtonName).click();
   // The screen checks the price as it opens, and a test changes it only after that.
   await Promise.all([page.waitForResponse('**/functions/v1/recheck'), signIn(page, account)]);
   await field(page, 'First name').fill(GUEST.firstName);
