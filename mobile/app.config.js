@@ -32,7 +32,9 @@ module.exports = {
     'expo-image',
     // The app is in English. Mirrored on an Arabic or Hebrew phone, its slider would run backwards.
     ['expo-localization', { supportsRTL: false }],
-    'expo-web-browser',
+    // Without this activity, Android closes the card sheet when the user returns from a banking
+    // app's 3-D Secure prompt through the launcher icon.
+    ['expo-web-browser', { experimentalLauncherActivity: true }],
     '@react-native-community/datetimepicker',
     [
       'expo-splash-screen',

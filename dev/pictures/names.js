@@ -1,7 +1,7 @@
 // The finite set of hotel pictures. A file name such as `room-37.webp` says all that is drawn.
 
 export const SCENES = ['front', 'room', 'pool', 'lobby', 'terrace', 'breakfast'];
-export const BUILDINGS = ['mansard', 'townhouse', 'tower', 'villa', 'pavilion', 'chalet', 'ryokan'];
+const BUILDINGS = ['mansard', 'townhouse', 'tower', 'villa', 'pavilion', 'chalet', 'ryokan'];
 export const VARIANTS = 32;
 
 /** @typedef {{ scene: string, building: string, variant: number }} Picture */

@@ -36,6 +36,10 @@ export async function searchForm(page, shot) {
   await chooseAreas(page, ['Saint-Germain']);
   await searchButton(page).click();
   await searchComplete(page);
+  await shot('results-areas');
+  await page.getByRole('radio', { name: 'Map' }).click();
+  await page.getByTestId('map-pin').first().dispatchEvent('click');
+  await shot('results-areas-map');
   await page.goBack();
   await shot('search-filled');
   await page.context().setOffline(true);

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-const SHOWN = ['search-filled', 'results', 'hotel-rates', 'results-map'];
+const SHOWN = ['search-filled', 'results-areas', 'hotel-rates', 'results-areas-map'];
 const [WIDTH, HEIGHT] = [585, 1266];
 const ROUND_CORNERS = Buffer.from(
   `<svg width="${WIDTH}" height="${HEIGHT}"><rect width="100%" height="100%" rx="42"/></svg>`,

@@ -20,7 +20,7 @@ export default function SignInScreen() {
   if (cameSignedIn) return <Redirect href={next ?? '/profile'} />;
   return (
     <SignInFlow
-      reason={next ? TO_BOOK : TO_KEEP}
+      reason={next === '/booking' ? TO_BOOK : TO_KEEP}
       onDone={next ? () => router.replace(next) : goBack}
     />
   );

@@ -17,8 +17,8 @@ export function regionOf(locale, country) {
 
 const [{ languageTag, regionCode }] = getLocales();
 
-/** This device's region and time zone, as they were at launch. */
-export const DEVICE = {
-  ...regionOf(languageTag, regionCode),
-  timeZone: getCalendars()[0].timeZone ?? 'UTC',
-};
+/** The device's region settings, read once at launch. */
+export const DEVICE = regionOf(languageTag, regionCode);
+
+/** Returns the device's current IANA time zone. Not cached, because it changes as the user travels. */
+export const getDeviceTimeZone = () => getCalendars()[0].timeZone ?? 'UTC';

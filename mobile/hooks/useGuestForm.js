@@ -2,14 +2,13 @@ import { guestFormSchema } from '@roomwren/rules/guest';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { DEVICE } from '../constants/device';
+import { scrollToInput } from '../lib/keyboard';
 import { keepForm, pay, useCheckoutStore } from '../stores/checkout';
 import { useProfile } from '../stores/profile';
 import { useReferenceStore } from '../stores/reference';
 import { useUser } from '../stores/session';
 import useSchemaForm from './useSchemaForm';
 
-// Leaves a field's label in view when the screen scrolls to its input.
-const LABEL_ROOM = 64;
 const SCHEMA = guestFormSchema(DEVICE.country);
 
 /** A checkout's guest form, filled from the last one, the account and the hotel's programme. */
@@ -29,20 +28,17 @@ export default function useGuestForm(draft) {
   });
   const form = useSchemaForm({ schema: SCHEMA, defaultValues, onChange: keepForm, onSubmit: pay });
 
-  function reveal(input) {
-    const scroller = scrollRef.current;
-    input.focus();
-    input.measureLayout(scroller.getInnerViewRef(), (_, y) =>
-      scroller.scrollTo({ y: y - LABEL_ROOM }),
-    );
-  }
-
-  // The fields lie below the price, so a fault has to be brought into view.
+  // The fields are below the price breakdown, so the first invalid one may be off screen.
   async function submit() {
     await form.handleSubmit();
-    const faulty = [...inputs.keys()].find((name) => form.getFieldMeta(name)?.errors.length > 0);
-    if (faulty) reveal(inputs.get(faulty));
-    else Keyboard.dismiss();
+    const hasErrors = (name) => form.getFieldMeta(name)?.errors.length > 0;
+    const invalidInput = inputs.get([...inputs.keys()].find(hasErrors));
+    if (invalidInput) {
+      invalidInput.focus();
+      scrollToInput(scrollRef.current, invalidInput);
+    } else {
+      Keyboard.dismiss();
+    }
   }
 
   return { form, inputs, programme, scrollRef, submit };

@@ -1,5 +1,5 @@
 import { stayProblem } from '@roomwren/rules/stay';
-import { DEVICE } from '../constants/device';
+import { getDeviceTimeZone } from '../constants/device';
 import { useSearchFormStore } from '../stores/searchForm';
 import { suggestedDates } from '../utils/stays';
 import useNow from './useNow';
@@ -8,7 +8,7 @@ import useNow from './useNow';
 export default function useSearchForm() {
   const { destination, dates, party } = useSearchFormStore();
   const now = new Date(useNow());
-  const timeZone = destination?.timeZone ?? DEVICE.timeZone;
+  const timeZone = destination?.timeZone ?? getDeviceTimeZone();
   const stay = { ...(dates ?? suggestedDates(timeZone, now)), ...party };
   return { destination, stay, timeZone, problem: stayProblem(stay, timeZone, now) };
 }

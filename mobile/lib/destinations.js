@@ -22,6 +22,22 @@ export async function fetchCityAreas(cityId) {
   return city && { ...areas, ...city };
 }
 
+/**
+ * Fetches the IANA time zone of a destination.
+ * @param {string} destinationId A `geocode` result's id; `hotel-N` refers to the hotel with id N.
+ */
+export async function fetchTimeZone(destinationId) {
+  const hotelId = /^hotel-(\d+)$/.exec(destinationId)?.[1];
+  const row = await dataOf(
+    supabase
+      .from(hotelId ? 'hotels' : 'destinations')
+      .select('time_zone')
+      .eq('id', hotelId ?? destinationId)
+      .single(),
+  );
+  return row.time_zone;
+}
+
 /** The areas and landmarks to draw around a point, most notable first. */
 export const fetchMapFeatures = ({ lat, lon }, radiusKm) =>
   dataOf(supabase.rpc('map_features', { lat, lon, radius_km: radiusKm }));

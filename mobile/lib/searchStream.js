@@ -32,23 +32,13 @@ async function persist(send, signal) {
   return null;
 }
 
-function describeSearch({
-  searchId,
-  destination,
-  hotelsInRange,
-  hotels,
-  sources,
-  currency,
-  exchangeRates,
-}) {
-  const dates = Object.values(exchangeRates).map((rate) => rate.asOf);
+function describeSearch({ searchId, destination, hotelsInRange, hotels, sources }) {
   return {
     searchId,
     destination,
     hotelsInRange,
     hotels: unpackHotels(hotels, destination.centres),
     sources,
-    ratesAsOf: exchangeRates[currency]?.asOf ?? dates.sort().pop() ?? null,
   };
 }
 

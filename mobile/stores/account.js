@@ -2,6 +2,7 @@ import { deleteMyAccount } from '../lib/account';
 import { endSession, sessionUser } from '../lib/auth';
 import { isOnline } from '../lib/network';
 import { clearFeedbackDraft } from './feedback';
+import { clearLastResults } from './lastResults';
 import { leaveQuiz, replaceProfile } from './profile';
 import { syncProfile } from './profileSync';
 import { forgetSearches } from './recents';
@@ -42,4 +43,5 @@ export async function deleteAccount() {
   await endSession();
   forgetAccount();
   forgetSearches();
+  clearLastResults();
 }

@@ -59,6 +59,8 @@ export const lastSearch = () => useLastResultsStore.getState().saved;
 
 export const useLastSearch = () => useLastResultsStore((state) => state.saved);
 
+export const clearLastResults = () => useLastResultsStore.setState({ saved: null });
+
 /** Results with these of their listings, the offers packed as they are for the wire. */
 function pack({ listings: _, ...search }, listings) {
   const answers = search.sources.flatMap(({ id }) => {

@@ -17,7 +17,7 @@ const destinationSchema = v.object({
 });
 
 /** The last search of each recent destination, newest first. */
-export const useRecentsStore = createSavedStore('recents', {
+const useRecentsStore = createSavedStore('recents', {
   initial: { searches: [] },
   schema: { searches: v.array(v.object({ destination: destinationSchema, stay: staySchema })) },
 });

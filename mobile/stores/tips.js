@@ -11,7 +11,7 @@ const tipSchema = v.object({
 });
 
 /** The insider tips that the traveller has added to their request, oldest first. */
-export const useTipStore = createSavedStore('tips', {
+const useTipStore = createSavedStore('tips', {
   initial: { accepted: [] },
   schema: { accepted: v.array(tipSchema) },
 });

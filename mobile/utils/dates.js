@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { knownZone } from '@roomwren/rules/stay';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { DEVICE } from '../constants/device';
+import { getDeviceTimeZone } from '../constants/device';
 
 /** A calendar day as "Fri 12 Mar", or in another date-fns pattern. No zone can move it. */
 export const formatDay = (day, pattern = 'EEE d MMM') => format(parseISO(day), pattern);
@@ -23,7 +23,7 @@ export const formatInstant = (instant, timeZone, pattern = 'd MMM, HH:mm') =>
  * A deadline in the hotel's time and, where the phone's clock differs, in the phone's too.
  * @returns {{ hotel: string, device: string | null }}
  */
-export function formatDeadline(instant, hotelZone, deviceZone = DEVICE.timeZone) {
+export function formatDeadline(instant, hotelZone, deviceZone = getDeviceTimeZone()) {
   const [atHotel, onDevice] = [hotelZone, deviceZone].map((zone) => formatInstant(instant, zone));
   return {
     hotel: `${atHotel} hotel time`,

@@ -1,5 +1,5 @@
 import { stayParams, whereParams } from '@roomwren/rules/searchLink';
-import { DEVICE } from '../constants/device';
+import { getDeviceTimeZone } from '../constants/device';
 
 /**
  * Where a traveller has chosen to look, as the form and the recent searches keep it.
@@ -71,7 +71,7 @@ export const destinationNear = (near) => ({
   where: { near },
   kind: 'near',
   label: 'Near me',
-  timeZone: DEVICE.timeZone,
+  timeZone: getDeviceTimeZone(),
   pickerCityId: null,
 });
 

@@ -41,11 +41,12 @@ export function formatPrice(amount, currency, region = DEVICE) {
   return formatterFor(currency, 0, region).format(Math.ceil(toMajor(amount, currency)));
 }
 
+/** Formats like {@link formatPrice}, with the prefix "≈" if `approximate` (a converted amount). */
+export const formatMarkedPrice = (amount, { currency, approximate }) =>
+  `${approximate ? '≈' : ''}${formatPrice(amount, currency)}`;
+
 /** An offer's price in the traveller's currency or, where it cannot be converted, in its own. */
 export const priceOf = (offer) => offer.shown ?? offer;
 
 /** An offer's all-in total, as every card, pin and row shows it. A conversion is marked "≈". */
-export function formatTotal(offer) {
-  const { total, currency, approximate } = priceOf(offer);
-  return `${approximate ? '≈' : ''}${formatPrice(total, currency)}`;
-}
+export const formatTotal = (offer) => formatMarkedPrice(priceOf(offer).total, priceOf(offer));

@@ -1,5 +1,5 @@
 import { formatInstant } from './dates';
-import { formatMoney, formatPrice, priceOf } from './money';
+import { formatMarkedPrice, formatMoney, priceOf } from './money';
 
 /** Each meal plan in words. */
 export const MEAL_WORDS = {
@@ -15,10 +15,7 @@ export const cancellationWords = ({ cancelUntil }, timeZone) =>
   cancelUntil ? `Free cancellation to ${formatInstant(cancelUntil, timeZone)}` : 'Non-refundable';
 
 /** An amount that belongs to an offer's shown price, marked "≈" where that is a conversion. */
-export function formatShare(amount, offer) {
-  const { currency, approximate } = priceOf(offer);
-  return `${approximate ? '≈' : ''}${formatPrice(amount, currency)}`;
-}
+export const formatShare = (amount, offer) => formatMarkedPrice(amount, priceOf(offer));
 
 /** "€18 of it due at the hotel", or null where all is paid in advance. */
 export function dueWords(offer) {

@@ -3,7 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { clearSteering, sellerCalls, steer } from '../support/sellers.js';
 import { sql } from '../support/stack.js';
 import { stayIn } from '../support/stays.js';
-import { PARIS, readCards, searchComplete } from './support/results.js';
+import { openResults, PARIS, readCards, searchComplete } from './support/results.js';
 import {
   chooseAreas,
   chooseDates,
@@ -136,6 +136,22 @@ test('a settled form starts its search before the tap, three times at most', asy
   await expect.poll(() => searches.map(({ guests }) => guests)).toEqual([2, 3, 4, 5, 7]);
 });
 
+test.describe('on a phone in Pacific/Honolulu', () => {
+  test.use({ timezoneId: 'Pacific/Honolulu' });
+
+  test("the date picker for an expired link uses the destination's time zone", async ({ page }) => {
+    const auckland = { destinationIds: ['city-2193733'] };
+    const pastStay = { checkIn: '2026-03-01', checkOut: '2026-03-02', rooms: 1, guests: 2 };
+    // 9 March in Honolulu, 10 March in Auckland.
+    await page.clock.setSystemTime('2026-03-10T09:30Z');
+    await openResults(page, auckland, pastStay);
+    await button(page, 'Choose dates').click();
+
+    await expect(page.getByTestId('day-2026-03-09')).toBeDisabled();
+    await expect(page.getByTestId('day-2026-03-10')).toBeEnabled();
+  });
+});
+
 for (const [index, timezoneId] of ['America/Bogota', 'Pacific/Kiritimati'].entries()) {
   test.describe(`on a phone in ${timezoneId}`, () => {
     test.use({ timezoneId });
@@ -248,5 +264,13 @@ test.describe('with location allowed', () => {
     await searchButton(page).click();
     await expect(page.getByTestId(/^hotel-card-/).first()).toBeVisible();
     expect(searches).toMatchObject([{ near: { lat: 47.562, lon: 13.649 } }]);
+  });
+
+  test('Near me results have no Share button, because the link would contain the position', async ({
+    page,
+  }) => {
+    await openResults(page, { near: { lat: 47.562, lon: 13.649 } }, await quickStay(194));
+    await searchComplete(page);
+    await expect(button(page, 'Share')).toBeHidden();
   });
 });

@@ -7,7 +7,7 @@ import { shownPrice } from '@roomwren/rules/wire';
 export const NOW = Date.parse('2027-03-01T12:00:00Z');
 export const STAY = { checkIn: '2027-03-12', checkOut: '2027-03-14', rooms: 1, guests: 2 };
 export const SOURCES = ['a', 'b', 'c'].map((id) => ({ id, name: `Seller ${id}`, direct: false }));
-export const PROGRAMMES = [{ id: 'club', name: 'The Club', chains: [{ code: 'CL' }] }];
+const PROGRAMMES = [{ id: 'club', name: 'The Club', chains: [{ code: 'CL' }] }];
 
 // There is no rate for dinars.
 const IN_EUROS = { currency: 'EUR', exchangeRates: { USD: { perEuro: 1.25 } } };

@@ -2,7 +2,7 @@ import { costOfPerk, ratesIn } from '@roomwren/rules/rateTable';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACE } from '../../constants/theme';
-import { formatPrice } from '../../utils/money';
+import { formatMarkedPrice } from '../../utils/money';
 import { Card, Column, Icon, IconTile, Row, Text, Touchable } from '../ui';
 
 const LOOKS = {
@@ -13,7 +13,8 @@ const LOOKS = {
 
 function extraWords({ extra, approximate, rate }) {
   if (extra === 0) return 'No extra';
-  return `${approximate ? '≈' : ''}${formatPrice(extra, rate.offer.shown.currency)} more`;
+  const { currency } = rate.offer.shown;
+  return `${formatMarkedPrice(extra, { currency, approximate })} more`;
 }
 
 function Perk({ perk, label, table, rowFor }) {

@@ -69,10 +69,7 @@ export default function RateRow({
         <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.summary}>
           <Terms offer={offer} timeZone={timeZone} />
           <Column style={styles.price}>
-            <Row gap="xs">
-              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={13} tone="soft" />
-              <Text variant="heading">{total}</Text>
-            </Row>
+            <Text variant="heading">{total}</Text>
             <Text
               variant="caption"
               tone="soft"
@@ -82,6 +79,12 @@ export default function RateRow({
                 {warning}
               </Text>
             )}
+            <Row gap="xs">
+              <Text variant="caption" tone="link">
+                Details
+              </Text>
+              <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={12} tone="link" />
+            </Row>
           </Column>
         </Touchable>
         <Button

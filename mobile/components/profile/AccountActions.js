@@ -3,12 +3,18 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { signOut } from '../../stores/account';
 import { showToast } from '../../stores/messages';
+import { useSessionStore } from '../../stores/session';
 import { Button, Dialog, List, ListRow, Section } from '../ui';
+
+const SYNCED_MESSAGE = 'Your trips and preferences leave this device. They stay in your account.';
+const UNSYNCED_MESSAGE =
+  "We can't reach your account just now. If you sign out, any recent changes to your preferences are lost.";
 
 /** Signing out, after one question, and the way to deleting the account. */
 export default function AccountActions() {
   const router = useRouter();
   const [asking, setAsking] = useState(false);
+  const syncFailed = useSessionStore((state) => state.syncFailed);
   const leaving = useMutation({ mutationFn: signOut, onSuccess: () => showToast('Signed out') });
   return (
     <Section title="Account">
@@ -26,7 +32,7 @@ export default function AccountActions() {
         onClose={() => setAsking(false)}
         icon="log-out-outline"
         title="Sign out?"
-        message="Your trips and preferences leave this device. They stay in your account."
+        message={syncFailed ? UNSYNCED_MESSAGE : SYNCED_MESSAGE}
         actions={
           <>
             <Button

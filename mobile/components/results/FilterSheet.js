@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AMENITY_LOOKS } from '../../constants/amenities';
 import { SPACE } from '../../constants/theme';
 import { changeFilters, useFilterStore } from '../../stores/filters';
+import { toggled } from '../../utils/profile';
 import { FILTER_LABELS } from '../../utils/results';
 import { plural } from '../../utils/words';
 import { Button, Chip, Field, Row, Section, Sheet } from '../ui';
@@ -23,12 +24,10 @@ export default function FilterSheet({ open, onClose, rows, currency }) {
   const filters = useFilterStore((state) => state.filters);
   const count = rows.shown.length;
 
-  function choice(field, value) {
-    const selected = filters[field].includes(value);
-    const others = filters[field].filter((other) => other !== value);
+  function getChipProps(field, value) {
     return {
-      selected,
-      onPress: () => changeFilters({ [field]: selected ? others : [...others, value] }),
+      selected: filters[field].includes(value),
+      onPress: () => changeFilters({ [field]: toggled(filters[field], value) }),
     };
   }
 
@@ -58,7 +57,7 @@ export default function FilterSheet({ open, onClose, rows, currency }) {
             icon="star"
             label={String(stars)}
             aria-label={plural(stars, 'star')}
-            {...choice('stars', stars)}
+            {...getChipProps('stars', stars)}
           />
         ))}
       </Chips>
@@ -68,7 +67,7 @@ export default function FilterSheet({ open, onClose, rows, currency }) {
             key={amenity}
             icon={AMENITY_LOOKS[amenity].icon}
             label={AMENITY_LOOKS[amenity].label}
-            {...choice('amenities', amenity)}
+            {...getChipProps('amenities', amenity)}
           />
         ))}
       </Chips>

@@ -78,7 +78,8 @@ export default function RangeSlider({ labels, stops, end, describe, onMove }) {
               <View
                 key={labels[handle]}
                 accessible
-                role="slider"
+                // iOS sets the Adjustable trait for this value, but not for `role="slider"`.
+                accessibilityRole="adjustable"
                 tabIndex={0}
                 aria-label={labels[handle]}
                 aria-valuemin={0}

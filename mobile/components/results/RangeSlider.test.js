@@ -21,7 +21,7 @@ function showSlider(stops) {
   return onMove;
 }
 
-const handle = (name) => screen.getByRole(/slider|adjustable/, { name });
+const handle = (name) => screen.getByRole('adjustable', { name });
 
 test("a screen reader's swipes move a handle a stop at a time, never onto the other", () => {
   const onMove = showSlider([3, 4]);

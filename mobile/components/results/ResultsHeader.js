@@ -24,6 +24,8 @@ export default function ResultsHeader({ request, destination, bare, view, onView
   const fits = (control) => width / fontScale >= NARROWEST_FOR[control];
   const title = destination ? destinationWords(destination) : 'Hotels';
   const dates = formatDates(request);
+  // The link to a `near` search contains the user's coordinates.
+  const canShare = !request.near;
   const share = {
     icon: 'share-outline',
     label: 'Share',
@@ -39,13 +41,13 @@ export default function ResultsHeader({ request, destination, bare, view, onView
         subtitle={`${dates} · ${formatParty(request)}`}
         titleAction={{ label: 'Change dates or guests', onPress: () => onSheet('stay') }}
       >
-        {!bare && fits('share') && <IconButton tone="soft" {...share} />}
+        {!bare && canShare && fits('share') && <IconButton tone="soft" {...share} />}
         {!bare && fits('views') && views}
       </Header>
       {!bare && (
         <ChoiceBar onSheet={onSheet}>
           {!fits('views') && views}
-          {!fits('share') && <Chip {...share} />}
+          {canShare && !fits('share') && <Chip {...share} />}
         </ChoiceBar>
       )}
     </>

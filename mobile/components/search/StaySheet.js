@@ -1,6 +1,6 @@
 import { checkInRange, nightsOf, STAY_MESSAGES, stayProblem } from '@roomwren/rules/stay';
 import { useState } from 'react';
-import { DEVICE } from '../../constants/device';
+import { getDeviceTimeZone } from '../../constants/device';
 import useNow from '../../hooks/useNow';
 import { useSearchFormStore } from '../../stores/searchForm';
 import { suggestedDates } from '../../utils/stays';
@@ -30,7 +30,7 @@ export default function StaySheet({ open, onClose, stay, timeZone, part = 'both'
     if (open) setEdits({});
   }
 
-  const zone = timeZone ?? DEVICE.timeZone;
+  const zone = timeZone ?? getDeviceTimeZone();
   const problem = stay && stayProblem(stay, zone, now);
   const suggestion = (!stay || problem) && suggestedDates(zone, now);
   const draft = { ...usualParty, ...stay, ...suggestion, ...edits };

@@ -1,18 +1,23 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, SPACE } from '../../constants/theme';
+import useAlertAnnouncement from '../../hooks/useAlertAnnouncement';
 import useOnline from '../../hooks/useOnline';
 import { Icon, Row, Text } from '../ui';
 
-/** A slim line under the status bar while the device has no network. */
+const OFFLINE_MESSAGE = 'No connection · showing what is saved';
+
+/** Renders a banner under the status bar while the device is offline. */
 export default function ConnectionBanner() {
   const { top } = useSafeAreaInsets();
-  if (useOnline()) return null;
+  const isOnline = useOnline();
+  useAlertAnnouncement(isOnline ? null : OFFLINE_MESSAGE);
+  if (isOnline) return null;
   return (
     <Row role="alert" testID="offline-banner" style={[styles.banner, { paddingTop: top + 6 }]}>
       <Icon name="cloud-offline-outline" size={15} tone="caution" />
       <Text variant="captionStrong" tone="caution">
-        No connection · showing what is saved
+        {OFFLINE_MESSAGE}
       </Text>
     </Row>
   );

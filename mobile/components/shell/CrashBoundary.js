@@ -4,7 +4,7 @@ import { reportCrash } from '../../lib/crashReports';
 import { Button, EmptyState, Screen } from '../ui';
 
 /** Wraps one screen, so that a crash leaves the navigator standing and there is a way back. */
-export default class CrashBoundary extends Component {
+class CrashBoundary extends Component {
   state = { crashed: false };
 
   static getDerivedStateFromError() {
@@ -18,7 +18,9 @@ export default class CrashBoundary extends Component {
   retry = () => this.setState({ crashed: false });
 
   goHome = () => {
-    router.dismissTo('/');
+    // `dismissTo('/')` is a no-op when the failed screen is a tab, because no screen is stacked.
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
     this.retry();
   };
 

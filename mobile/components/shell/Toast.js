@@ -2,16 +2,18 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADIUS, SHADOWS, SPACE } from '../../constants/theme';
+import useKeyboardHeight from '../../hooks/useKeyboardHeight';
 import { hideToast, useMessageStore } from '../../stores/messages';
 import { Icon, Rise, Text } from '../ui';
 
 const SHOWN_FOR_MS = 3500;
-const ABOVE_FOOTERS = 100;
+const FOOTER_CLEARANCE = 100;
 
 /** Shows the line passed to `showToast`. */
 export default function Toast() {
   const toast = useMessageStore((state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -20,8 +22,9 @@ export default function Toast() {
   }, [toast]);
 
   if (!toast) return null;
+  const bottom = insets.bottom + keyboardHeight + FOOTER_CLEARANCE;
   return (
-    <Rise aria-hidden testID="toast" style={[styles.toast, { bottom: bottom + ABOVE_FOOTERS }]}>
+    <Rise aria-hidden testID="toast" style={[styles.toast, { bottom }]}>
       <Icon name={toast.tone === 'bad' ? 'alert-circle' : 'checkmark-circle'} tone={toast.tone} />
       <Text variant="smallStrong">{toast.text}</Text>
     </Rise>

@@ -1,6 +1,6 @@
 import { isCancellable } from '@roomwren/rules/booking';
 import { useRouter } from 'expo-router';
-import { DEVICE } from '../../constants/device';
+import { getDeviceTimeZone } from '../../constants/device';
 import useNow from '../../hooks/useNow';
 import { standingOf } from '../../utils/bookingWords';
 import { formatInstant } from '../../utils/dates';
@@ -35,7 +35,10 @@ export default function TripDetail({ booking }) {
           <Figure label="Room, as the seller names it" value={offer.room} />
           <Figure label="Meals" value={MEAL_WORDS[offer.meal]} />
           {specialRequest ? <Figure label="Your request" value={specialRequest} /> : null}
-          <Figure label="Made on" value={formatInstant(createdAt, DEVICE.timeZone, 'd MMMM y')} />
+          <Figure
+            label="Made on"
+            value={formatInstant(createdAt, getDeviceTimeZone(), 'd MMMM y')}
+          />
         </Card>
       </Section>
       {booking.confirmationCode && (

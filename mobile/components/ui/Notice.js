@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { COLORS, faded, RADIUS, SPACE } from '../../constants/theme';
+import useAlertAnnouncement from '../../hooks/useAlertAnnouncement';
 import Button from './Button';
 import Column from './Column';
 import Icon from './Icon';
@@ -14,15 +15,17 @@ const ICONS = {
 };
 
 /**
- * A tinted note within a screen. A `bad` one is read out as it appears.
+ * A tinted inline message. With `tone="bad"` it is announced to screen readers on mount.
  * @param {object} props
  * @param {keyof typeof ICONS} [props.tone]
  * @param {{ title: string, onPress: () => void, busy?: boolean }} [props.action]
  */
 export default function Notice({ tone = 'link', icon, title, message, action, style }) {
+  const isError = tone === 'bad';
+  useAlertAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   const tint = { backgroundColor: faded(COLORS[tone], 0.1), borderColor: faded(COLORS[tone], 0.4) };
   return (
-    <Row gap="md" role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, tint, style]}>
+    <Row gap="md" role={isError ? 'alert' : undefined} style={[styles.notice, tint, style]}>
       <Icon name={icon ?? ICONS[tone]} tone={tone} />
       <Column fill style={styles.words}>
         {title ? <Text variant="smallStrong">{title}</Text> : null}

@@ -7,7 +7,6 @@ export { default as Divider } from './Divider';
 export { default as EmptyState } from './EmptyState';
 export { default as Fact } from './Fact';
 export { default as Field } from './Field';
-export { default as Footer } from './Footer';
 export { default as FormField } from './FormField';
 export { default as Header } from './Header';
 export { default as Icon } from './Icon';

@@ -18,7 +18,7 @@ const notBookable = () =>
 export async function quoteRate({ rpc, gateway, createRateSource }, caller, { rateId }) {
   await rpc('allow_recheck', { caller });
   const { offer, source, hotelId, partnerId, stay } = await requireRate(rateId);
-  if (!gateway || !source.enabled || !offer.bookableInApp) throw notBookable();
+  if (!gateway || !offer.bookableInApp) throw notBookable();
 
   const rate = { token: offer.token, hotelId, partnerId, stay };
   const present = await createRateSource(source)

@@ -23,10 +23,11 @@ export const dealOf = (offer) => Object.fromEntries(TERMS.map((term) => [term, o
 /** What the card is charged. */
 export const chargeOf = ({ total, dueAtHotel }) => total - dueAtHotel;
 
-const deadlineOf = ({ cancelUntil }) => (cancelUntil ? Date.parse(cancelUntil) : 0);
+/** Returns the free-cancellation deadline in epoch milliseconds, or 0 if non-refundable. */
+export const getCancelDeadline = ({ cancelUntil }) => (cancelUntil ? Date.parse(cancelUntil) : 0);
 
 /** Whether a deal can be cancelled free at the instant `now`, in milliseconds since 1970. */
-export const isCancellable = (deal, now) => now < deadlineOf(deal);
+export const isCancellable = (deal, now) => now < getCancelDeadline(deal);
 
 const overOnePercent = (difference, base) => difference * 100 > base;
 
@@ -39,7 +40,7 @@ const CHANGES = {
     quoted.dueAtHotel < seen.dueAtHotel &&
     overOnePercent(chargeOf(quoted) - chargeOf(seen), chargeOf(seen)),
   room: (seen, quoted) => quoted.room !== seen.room,
-  cancellation: (seen, quoted) => deadlineOf(quoted) < deadlineOf(seen),
+  cancellation: (seen, quoted) => getCancelDeadline(quoted) < getCancelDeadline(seen),
   meal: (seen, quoted) => MEALS.indexOf(quoted.meal) < MEALS.indexOf(seen.meal),
   points: (seen, quoted) => seen.earnsPoints && !quoted.earnsPoints,
 };

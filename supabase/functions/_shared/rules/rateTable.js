@@ -1,3 +1,4 @@
+import { getCancelDeadline } from './booking.js';
 import { compareOffers, meetsTerms } from './offers.js';
 import { groupRooms } from './rooms.js';
 
@@ -31,7 +32,6 @@ function keyed(offers) {
   });
 }
 
-const deadlineOf = ({ cancelUntil }) => (cancelUntil ? Date.parse(cancelUntil) : 0);
 const isExact = (offer) => offer.shown?.approximate === false;
 
 /**
@@ -45,7 +45,7 @@ function savingOf(offer, cheapestFirst) {
   );
   if (!rival || !isExact(offer) || !isExact(rival)) return null;
   const amount = rival.shown.total - offer.shown.total;
-  const isFair = amount > 0 && deadlineOf(offer) >= deadlineOf(rival);
+  const isFair = amount > 0 && getCancelDeadline(offer) >= getCancelDeadline(rival);
   return isFair ? { amount, seller: rival.source.name } : null;
 }
 
