@@ -1,6 +1,6 @@
 import { readRoom } from './roomFacts.js';
 import { inferFacts } from './roomInference.js';
-import { BUILDINGS, CLASSES, HOUSES, SETTINGS, WATERS } from './roomVocabulary.js';
+import { BUILDINGS, CLASSES, HOUSES, KINDS, SETTINGS, WATERS } from './roomVocabulary.js';
 import { hasAny, KNOWN_WORDS, mentionsRate, plainWording } from './roomWords.js';
 
 // Past this a name is a description, and reading on would only cost time.
@@ -11,7 +11,7 @@ const SOFA = /(?:(?:with|and|,) (?:\d )?(?:\w+ )?)?sofa/g;
 /** Sellers write "ocean" and "sea" for the same water. */
 export const oneSea = (text) => text.replace('ocean', 'sea');
 
-const bare = (wording) => wording.replace(/\b1\b|\W/g, '');
+const bare = (wording) => wording.replace(/\b(1|standard)\b|\W/g, '');
 
 export function indexBy(items, keysOf) {
   const index = new Map();
@@ -60,13 +60,20 @@ function wordingsThatVary(rooms, fact) {
   return new Set(differing.map((room) => room.wording));
 }
 
+/** The sights that a room with these `words` may be located in, and need not have a view of. */
+function listSettings(words) {
+  if (hasAny(words, HOUSES)) return [...SETTINGS, ...WATERS];
+  if (hasAny(words, KINDS)) return SETTINGS;
+  return SETTINGS.filter((sight) => sight !== 'city' && sight !== 'courtyard');
+}
+
 // "Deluxe Harbour King" has a harbour view, in a hotel that sells harbour views.
 function withImpliedView(room, hotelViews) {
   const { words, views } = room;
   if (views.length > 0 || hasAny(words, BUILDINGS)) return room;
 
   const extent = words.includes('partial') ? 'partial ' : '';
-  const settings = hasAny(words, HOUSES) ? [...SETTINGS, ...WATERS] : SETTINGS;
+  const settings = listSettings(words);
   const sight = words.find(
     (word) => hotelViews.has(extent + oneSea(word)) && !settings.includes(oneSea(word)),
   );
@@ -91,8 +98,11 @@ export function readHotel(names) {
   const rooms = inferFacts(readWithoutPlans(names));
   const wordings = new Set(rooms.map((room) => room.wording));
   const views = new Set(rooms.flatMap((room) => room.views).map(oneSea));
+  // Most suites have a sofa bed, whether or not their name says so.
   const alsoWithSofa = new Set(
-    rooms.filter((room) => room.sofa).map((room) => bare(room.wording.replace(SOFA, ''))),
+    rooms
+      .filter((room) => room.sofa && !room.words.includes('suite'))
+      .map((room) => bare(room.wording.replace(SOFA, ''))),
   );
   const byArea = wordingsThatVary(rooms, 'area');
   const byParty = wordingsThatVary(rooms, 'sleeps');

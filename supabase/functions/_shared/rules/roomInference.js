@@ -65,6 +65,18 @@ function inferViewSights(rooms) {
   });
 }
 
+// "Balcony or Terrace" is whichever of the two the hotel's other names give that room.
+function inferOutdoorSpaces(rooms) {
+  const wordKeys = new Set(rooms.map(getWordKey));
+  return rooms.map((room) => {
+    if (!/balcony or terrace|terrace or balcony/.test(room.wording)) return room;
+    const matches = [removeWord(room, 'terrace'), removeWord(room, 'balcony')].filter((option) =>
+      wordKeys.has(getWordKey(option)),
+    );
+    return matches.length === 1 ? matches[0] : room;
+  });
+}
+
 const getTitle = ({ wording }) => wording.replace(/\b(room|standard|guest)\b| /g, '');
 
 // A plain "Deluxe Double" may have a king or queen bed. It does not if the hotel also has a
@@ -89,6 +101,7 @@ const INFERENCES = [
   inferLoungeClasses,
   inferPartySizes,
   inferViewSights,
+  inferOutdoorSpaces,
   inferLargeBedOptions,
 ];
 

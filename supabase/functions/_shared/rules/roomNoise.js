@@ -46,7 +46,7 @@ export const RESTRICTION_WORDS = list(`no, not, non, without, shared, located, m
 /** Words that say nothing about which room it is. A brand's own name is its standard room. */
 export const FILLERS = list(`the, an, in, at, on, for, x, size, sized, type, category, plan,
   location, level, only, access, exclusive access, non smoking, no smoking, non smoker, smoke free,
-  smoking or non smoking, ns, nsmk, nosmok, multiple beds, fridge, mini fridge, refrigerator, mini refrigerator, minibar,
+  smoking or non smoking, ns, nsm, nsmk, nosmok, multiple beds, fridge, mini fridge, refrigerator, mini refrigerator, minibar,
   microwave, tv, hdtv, premium bedding, en suite, living room, living area, lounge area, chaise lounge, lounge chair,
   sitting area, private bathroom, private bath, 1 bathroom, comfortable, ac, air conditioner,
   air conditioning, air conditioned, from balcony,

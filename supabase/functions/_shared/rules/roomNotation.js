@@ -1,6 +1,6 @@
 // A trailing inventory code contains a standard abbreviation and three consecutive non-vowels.
 const INVENTORY_CODE =
-  /[(-] ?(?=[A-Z\d]{0,5}(?:DLX|STD|STE|DBL|TWN|KNG))(?=\w*[^\WAEIOU]{3})[A-Z\d]{4,8}\)?\s*$/;
+  /[(-] ?(?=[A-Z\d]{0,5}(?:DLX|STD|STE|DBL|TWN|KNG|TPL|QPL))(?=\w*[^\WAEIOU]{3})[A-Z\d]{4,8}\)?\s*$/;
 
 const REPLACEMENTS = [
   // "Bedroom 1: 1 King" is an index, not a bedroom count.
@@ -12,6 +12,8 @@ const REPLACEMENTS = [
   [/(\d)-bed room\b/gi, '$1 bed'],
   // Any other slash is read as "or".
   [/\ba\/c\b/gi, 'ac'],
+  // "Double/Double", "King-King"
+  [/\b(double|queen|king)[/-]\1\b/gi, '2 $1'],
   // "1 Double Bed or 2 Beds"
   [/\b(bed|double) or (?:2|two) beds\b/gi, '$1 or twin'],
 ];

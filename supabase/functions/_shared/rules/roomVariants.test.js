@@ -41,6 +41,14 @@ const MERGED_CASES = {
     'Family room, Bedroom 1: 1 King, Bedroom 2: 2 Twin',
     'Family Room, 1 King Bed and 2 Twin Beds',
   ],
+  'a name with and without furnishings before its floor area': [
+    'KING GUEST ROOM,WIFI/ESPRESSO/USB PORT,28 SQM/IRON/SAFE',
+    'King Room',
+  ],
+  'a courtyard room and a courtyard view': ['Courtyard King', 'King Room, Courtyard View'],
+  'a suite with and without its sofa bed': ['Suite, King Bed', 'Suite, King Bed and Sofa Bed'],
+  '"Double/Double" and two doubles': ['Club Double/Double', 'Club Room, 2 Double Beds'],
+  '"balcony or terrace" and the only one of the two': ['King, Balcony/Terrace', 'King, Balcony'],
   "two wordings of a hostel's private room": ['6 Bed Private', '6-Bed Room'],
 };
 
@@ -65,6 +73,8 @@ const SEPARATE_CASES = {
     'Accessible King (with Shower)',
     'Accessible King, Transfer Shower',
   ],
+  'a standard double with and without a sofa bed': ['Standard Double', 'Double with Sofa Bed'],
+  'a Stay Well room and its class': ['King Stay Well', 'King Room'],
   'an extra-large room and its class': ['Superior Room (Extra Large)', 'Superior Double Room'],
   'a name with and without a restriction': ['Twin - shared toilet down corridor', 'Twin Room'],
   'a name with and without a suffix in an unknown language': [

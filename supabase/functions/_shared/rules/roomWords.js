@@ -33,7 +33,8 @@ const RATE_NOUN = '<noun>';
 const PERKS = '<perks>';
 
 const FLOOR_AREA = /\d[\d.,\s–-]{0,12}(?:sq\.? ?(?:m|ft)\b|m2\b|(?:m|ft)²|square (?:me|f)\w+)/gi;
-const FURNISHING = /\b(?:wi-?fi|hdtvs?|refrigerator|fridge|microwave)\b/i;
+const FURNISHING = /\b(?:wi-?fi|hdtvs?|refrigerator|fridge|microwave|coffee[ -](?:tea|maker))\b/;
+const FURNISHINGS_START = new RegExp(`${FLOOR_AREA.source}|${FURNISHING.source}`, 'i');
 const SEASON = /\b(room|bedroom|suite|villa) (?:20)?[23]\d\/(?:20)?[23]\d\s*$/i;
 const PARTY =
   /\b(?:(?:up to |max |\d (?:or|to) )?\d+ (?:adults?|child|children|guests?|people|persons?|pax)|(?:sleeps|capacity) \d+)\b/g;
@@ -171,8 +172,7 @@ function removeAdvertising(name) {
 // Reservation systems give a room's name, then perhaps its floor area, then its furnishings.
 function withoutFurnishings(name) {
   const clauses = aboutTheRoom(clausesOf(name));
-  const areaIndex = name.search(FLOOR_AREA);
-  const listIndex = areaIndex < 0 ? name.search(FURNISHING) : areaIndex;
+  const listIndex = name.search(FURNISHINGS_START);
   if (listIndex < 0) return clauses;
   const title = aboutTheRoom(clausesOf(name.slice(0, listIndex)));
   const rest = aboutTheRoom(clausesOf(name.slice(listIndex)));
