@@ -13,7 +13,19 @@ import { steer } from '../../tests/support/sellers.js';
 import { stayIn } from '../../tests/support/stays.js';
 import { LOYAL_TRAVELLER, RUPIAH_TRAVELLER } from './travellers.js';
 
+const ZOOM_ANIMATION_MS = 500;
+
 const scrollTo = (target) => target.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+
+/** Zooms the results map in until a single hotel's pin is visible, and selects that pin. */
+async function selectHotelPin(page) {
+  const hotelPin = button(page, /match score \d+, Matches you$/).first();
+  while (!(await hotelPin.isVisible())) {
+    await page.getByTestId('map-pin').first().dispatchEvent('click');
+    await page.waitForTimeout(ZOOM_ANIMATION_MS);
+  }
+  await hotelPin.dispatchEvent('click');
+}
 
 export async function searchForm(page, shot) {
   await startWithProfile(page, LOYAL_TRAVELLER);
@@ -38,7 +50,7 @@ export async function searchForm(page, shot) {
   await searchComplete(page);
   await shot('results-areas');
   await page.getByRole('radio', { name: 'Map' }).click();
-  await page.getByTestId('map-pin').first().dispatchEvent('click');
+  await selectHotelPin(page);
   await shot('results-areas-map');
   await page.goBack();
   await shot('search-filled');

@@ -24,6 +24,9 @@ export const TOUCH = 44;
 /** The app's width in a wide browser window. */
 export const COLUMN_WIDTH = 440;
 
+/** Below this value of `useScaledWidth`, two-column layouts collapse to one column. */
+export const TWO_COLUMN_MIN_WIDTH = 300;
+
 export const SHADOWS = {
   glow: `0 6px 18px ${faded(palette.main, 0.35)}`,
   float: `0 8px 24px ${faded(palette.deepest, 0.6)}`,

@@ -1,6 +1,7 @@
 import { nightlyOf } from '@roomwren/rules/offers';
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/theme';
+import { SPACE, TWO_COLUMN_MIN_WIDTH } from '../../constants/theme';
+import useScaledWidth from '../../hooks/useScaledWidth';
 import { formatTotal, priceOf } from '../../utils/money';
 import { cancellationWords, dueWords, formatShare, MEAL_WORDS } from '../../utils/offers';
 import { Button, Column, Icon, Row, Tag, Text, Touchable } from '../ui';
@@ -57,6 +58,7 @@ export default function RateRow({
   onToggle,
   onBook,
 }) {
+  const isSingleColumn = useScaledWidth() < TWO_COLUMN_MIN_WIDTH;
   const { offer, roomLabel } = rate;
   const { warning, busy, disabled } = STANDINGS[standing];
   const total = formatTotal(offer);
@@ -65,8 +67,12 @@ export default function RateRow({
 
   return (
     <View testID="rate">
-      <Row>
-        <Touchable aria-expanded={isOpen} onPress={onToggle} style={styles.summary}>
+      <Row wrap={isSingleColumn}>
+        <Touchable
+          aria-expanded={isOpen}
+          onPress={onToggle}
+          style={[styles.summary, isSingleColumn && styles.fullWidthSummary]}
+        >
           <Terms offer={offer} timeZone={timeZone} />
           <Column style={styles.price}>
             <Text variant="heading">{total}</Text>
@@ -95,7 +101,7 @@ export default function RateRow({
           busy={busy}
           disabled={disabled || busy}
           onPress={onBook}
-          style={styles.book}
+          style={[styles.book, isSingleColumn && styles.fullWidthBook]}
         />
       </Row>
       {isOpen && <RateDetails rate={rate} stay={stay} timeZone={timeZone} standing={standing} />}
@@ -113,8 +119,10 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingVertical: SPACE.md,
   },
-  terms: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  terms: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
   seller: { gap: 6, marginBottom: 2 },
   price: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
   book: { minWidth: 60, gap: 0 },
+  fullWidthSummary: { minWidth: '100%', paddingBottom: 0 },
+  fullWidthBook: { flexGrow: 1, marginBottom: SPACE.md },
 });

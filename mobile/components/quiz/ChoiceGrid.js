@@ -1,13 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACE } from '../../constants/theme';
+import { SPACE, TWO_COLUMN_MIN_WIDTH } from '../../constants/theme';
+import useScaledWidth from '../../hooks/useScaledWidth';
 import { Card, Chip, Icon, Row, Text, Tick } from '../ui';
 
 function Tile({ label, hint, icon, selected, ...rest }) {
+  const isSingleColumn = useScaledWidth() < TWO_COLUMN_MIN_WIDTH;
   return (
     <Card
       selected={selected}
       aria-checked={selected}
-      style={[styles.tile, icon && styles.pictured]}
+      style={[styles.tile, isSingleColumn && styles.fullWidth, icon && styles.pictured]}
       {...rest}
     >
       <Row spread top style={styles.top}>
@@ -55,6 +57,7 @@ const styles = StyleSheet.create({
   chips: { columnGap: SPACE.sm },
   tiles: { gap: SPACE.md },
   tile: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', gap: SPACE.sm },
+  fullWidth: { flexBasis: '100%' },
   pictured: { minHeight: 116 },
   top: { minHeight: 24 },
 });

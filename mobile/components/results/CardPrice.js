@@ -1,9 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE, TYPE } from '../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, TWO_COLUMN_MIN_WIDTH, TYPE } from '../../constants/theme';
+import useScaledWidth from '../../hooks/useScaledWidth';
 import { Text } from '../ui';
 
-const NARROWEST_FOR_COLUMNS = 300;
-const NARROWEST_FOR_LONG_TOTALS = 380;
+const LONG_TOTAL_MIN_WIDTH = 380;
 // In characters: a stay in rupiah runs to sixteen.
 const LONG_TOTAL = 9;
 
@@ -16,10 +16,9 @@ const Line = ({ children, ...text }) => (
 
 /** A card's seller and price, in the same number of lines whatever they say. */
 export default function CardPrice({ price }) {
-  const { width, fontScale } = useWindowDimensions();
-  const room = width / fontScale;
-  const pair = room >= NARROWEST_FOR_COLUMNS && styles.columns;
-  const isCramped = price.total?.length > LONG_TOTAL && room < NARROWEST_FOR_LONG_TOTALS;
+  const scaledWidth = useScaledWidth();
+  const pair = scaledWidth >= TWO_COLUMN_MIN_WIDTH && styles.columns;
+  const isCramped = price.total?.length > LONG_TOTAL && scaledWidth < LONG_TOTAL_MIN_WIDTH;
   return (
     <View>
       <View style={pair}>

@@ -8,8 +8,8 @@ import { SORT_LOOKS } from '../../utils/results';
 import { Chip } from '../ui';
 import QuickFilters from './QuickFilters';
 
-/** The row of chips above the results: the order, the sheets, the one-tap filters, then `children`. */
-export default function ChoiceBar({ onSheet, children }) {
+/** The scrollable chip row: `leading`, the sheet buttons, the quick filters, then `children`. */
+export default function ChoiceBar({ onSheet, leading, children }) {
   const { sort, filters } = useFilterStore();
   const profile = useProfile();
   const filterCount = activeFilters(filters).length;
@@ -21,6 +21,7 @@ export default function ChoiceBar({ onSheet, children }) {
       style={styles.bar}
       contentContainerStyle={styles.chips}
     >
+      {leading}
       <Chip
         icon="swap-vertical"
         label={order}

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import useScaledWidth from '../../hooks/useScaledWidth';
 import useShare from '../../hooks/useShare';
 import { formatDates } from '../../utils/dates';
 import { destinationWords, searchParams } from '../../utils/results';
@@ -11,8 +11,9 @@ const VIEWS = [
   { value: 'map', label: 'Map', icon: 'map-outline' },
 ];
 
-// Any narrower and the title needs the room, so the control joins the chips.
-const NARROWEST_FOR = { share: 375, views: 300 };
+// Below these scaled widths, a control moves from the header to the chip bar.
+const SHARE_MIN_WIDTH = 375;
+const VIEW_TOGGLE_MIN_WIDTH = 340;
 
 /**
  * Where and when, which opens the dates. Unless it is `bare`, Share, the choice of list or map, and
@@ -20,8 +21,9 @@ const NARROWEST_FOR = { share: 375, views: 300 };
  */
 export default function ResultsHeader({ request, destination, bare, view, onView, onSheet }) {
   const { shareLink } = useShare();
-  const { width, fontScale } = useWindowDimensions();
-  const fits = (control) => width / fontScale >= NARROWEST_FOR[control];
+  const scaledWidth = useScaledWidth();
+  const isShareInHeader = scaledWidth >= SHARE_MIN_WIDTH;
+  const isToggleInHeader = scaledWidth >= VIEW_TOGGLE_MIN_WIDTH;
   const title = destination ? destinationWords(destination) : 'Hotels';
   const dates = formatDates(request);
   // The link to a `near` search contains the user's coordinates.
@@ -32,7 +34,7 @@ export default function ResultsHeader({ request, destination, bare, view, onView
     onPress: () =>
       shareLink({ title: `${title}, ${dates}`, path: '/results', params: searchParams(request) }),
   };
-  const views = <Segmented label="View" options={VIEWS} value={view} onChange={onView} />;
+  const viewToggle = <Segmented label="View" options={VIEWS} value={view} onChange={onView} />;
 
   return (
     <>
@@ -41,13 +43,12 @@ export default function ResultsHeader({ request, destination, bare, view, onView
         subtitle={`${dates} · ${formatParty(request)}`}
         titleAction={{ label: 'Change dates or guests', onPress: () => onSheet('stay') }}
       >
-        {!bare && canShare && fits('share') && <IconButton tone="soft" {...share} />}
-        {!bare && fits('views') && views}
+        {!bare && canShare && isShareInHeader && <IconButton tone="soft" {...share} />}
+        {!bare && isToggleInHeader && viewToggle}
       </Header>
       {!bare && (
-        <ChoiceBar onSheet={onSheet}>
-          {!fits('views') && views}
-          {canShare && !fits('share') && <Chip {...share} />}
+        <ChoiceBar onSheet={onSheet} leading={!isToggleInHeader && viewToggle}>
+          {canShare && !isShareInHeader && <Chip {...share} />}
         </ChoiceBar>
       )}
     </>

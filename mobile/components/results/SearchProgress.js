@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingBottom: SPACE.lg,
   },
-  hotels: { flexGrow: 1, marginRight: SPACE.sm },
+  hotels: { flex: 1, marginRight: SPACE.sm },
   bar: { position: 'absolute', left: 0, right: 0, bottom: SPACE.md, pointerEvents: 'none' },
 });

@@ -8,8 +8,9 @@ import { Text, Wordmark } from '../ui';
 const TALLEST = 288;
 // What the form and the tab bar need, so that Search stays in view on a small phone.
 const ROOM_BELOW = 380;
-const SHADE = [0.5, 0, 0.05, 0.86, 1].map((opacity) => faded(COLORS.screen, opacity));
-const SHADE_STOPS = [0, 0.3, 0.5, 0.78, 0.92];
+const toScrimColor = (opacity) => faded(COLORS.screen, opacity);
+const TOP_SCRIM = { colors: [0.5, 0].map(toScrimColor), locations: [0, 0.3] };
+const HEADLINE_SCRIM = { colors: [0, 0.86, 1].map(toScrimColor), locations: [0, 0.5, 0.85] };
 
 /** The picture, wordmark and headline atop the Search tab. */
 export default function Hero() {
@@ -27,19 +28,23 @@ export default function Hero() {
         accessibilityLabel=""
         style={StyleSheet.absoluteFill}
       />
-      <LinearGradient colors={SHADE} locations={SHADE_STOPS} style={StyleSheet.absoluteFill} />
-      <Wordmark />
-      <Text variant="display" level={1}>
-        Every rate.{'\n'}The <Text tone="warm">right room.</Text>
-      </Text>
+      <LinearGradient {...TOP_SCRIM} style={StyleSheet.absoluteFill} />
+      <Wordmark style={styles.wordmark} />
+      {/* The scrim wraps the headline, so that contrast holds at any hero height and font scale. */}
+      <LinearGradient {...HEADLINE_SCRIM} style={styles.headline}>
+        <Text variant="display" level={1}>
+          Every rate.{'\n'}The <Text tone="warm">right room.</Text>
+        </Text>
+      </LinearGradient>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    justifyContent: 'space-between',
-    gap: SPACE.lg,
+  hero: { justifyContent: 'space-between' },
+  wordmark: { marginHorizontal: SPACE.gutter },
+  headline: {
+    paddingTop: 44,
     paddingHorizontal: SPACE.gutter,
     paddingBottom: SPACE.md,
   },

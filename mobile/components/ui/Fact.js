@@ -27,6 +27,6 @@ export default function Fact({ label, value, note, tone, strong }) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.xs },
-  values: { maxWidth: '64%' },
+  values: { flexShrink: 1, maxWidth: '64%' },
   right: { textAlign: 'right' },
 });
