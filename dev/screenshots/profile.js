@@ -1,4 +1,4 @@
-import { signIn } from '../../tests/browser/support/account.js';
+import { enterMailedCode, requestCode, signIn } from '../../tests/browser/support/account.js';
 import { button, field } from '../../tests/browser/support/booking.js';
 import { startWithProfile } from '../../tests/browser/support/test.js';
 import { newAccount } from '../../tests/support/accounts.js';
@@ -52,4 +52,14 @@ export async function account(page, shot) {
   await shot('profile-signed-in');
   await button(page, 'Delete account').click();
   await shot('settings-delete-account');
+}
+
+export async function resetPassword(page, shot) {
+  const { email } = await newAccount();
+  await startWithProfile(page);
+  await page.goto('/sign-in');
+  await requestCode(page, 'Forgot password?', email);
+  await shot('sign-in-code');
+  await enterMailedCode(page, email);
+  await shot('sign-in-new-password');
 }

@@ -1,11 +1,24 @@
 import { todayIn } from '@roomwren/rules/stay';
-import { formatDates, formatDeadline, formatInstant } from './dates';
+import { formatDates, formatDay, formatDeadline, formatInstant } from './dates';
 
 test('dates are as short as they can be', () => {
   const june = { checkIn: '2027-06-13', checkOut: '2027-06-14' };
   expect(formatDates(june)).toBe('13–14 Jun');
   expect(formatDates(june, { weekdays: true })).toBe('Sun 13 – Mon 14 Jun');
   expect(formatDates({ checkIn: '2027-03-30', checkOut: '2027-04-02' })).toBe('30 Mar – 2 Apr');
+});
+
+describe('more than 330 days ahead', () => {
+  beforeEach(() => jest.useFakeTimers({ now: Date.parse('2027-01-09T12:00Z') }));
+  afterEach(() => jest.useRealTimers());
+
+  test('formatDay includes the year', () => {
+    expect(formatDay('2028-02-13')).toBe('13 Feb 2028');
+  });
+
+  test('formatDates includes the year', () => {
+    expect(formatDates({ checkIn: '2028-02-13', checkOut: '2028-02-20' })).toBe('13–20 Feb 2028');
+  });
 });
 
 test("a deadline shows in the hotel's time, and in the phone's where that differs", () => {

@@ -47,8 +47,7 @@ export function countdownWords(trip, now) {
 export const roomLabel = ({ room }) => groupRooms([room])[0].label;
 
 /** "12–15 Mar 2027" */
-export const datesWithYear = (stay, options) =>
-  `${formatDates(stay, options)} ${stay.checkOut.slice(0, 4)}`;
+export const datesWithYear = (stay, options) => formatDates(stay, { ...options, year: true });
 
 /** The route of a trip's hotel, which asks the sellers afresh for the same stay. */
 export const offersRoute = ({ hotel, stay }) => ({

@@ -1,8 +1,7 @@
 import { newLogin } from '../../dev/logins.js';
 import { newAccount } from '../support/accounts.js';
-import { mailedCode } from '../support/mail.js';
 import { newClient, sql } from '../support/stack.js';
-import { signIn } from './support/account.js';
+import { enterMailedCode, requestCode, signIn } from './support/account.js';
 import { expect, expectAccessible, startWithProfile, test } from './support/test.js';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -11,19 +10,6 @@ async function openSignIn(page, answers) {
   await startWithProfile(page, answers && { ...answers, updatedAt: new Date().toISOString() });
   await page.goto('/profile');
   await button(page, 'Sign in').click();
-}
-
-async function enterMailedCode(page, email) {
-  await expect.poll(() => mailedCode(email)).toBeDefined();
-  await page.getByRole('textbox', { name: 'Code' }).fill(await mailedCode(email));
-  await button(page, 'Continue').click();
-}
-
-async function askForCode(page, way, email) {
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await button(page, way).click();
-  await button(page, 'Send code').click();
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
 }
 
 test("a profile joins a new account, merges with another device's, and leaves at sign-out", async ({
@@ -78,7 +64,7 @@ test('a refused or unreachable sign-in leaves a guest, with the reason and a ret
 test('a mailed code signs in, after a wrong one and a resend', async ({ page }) => {
   const { email } = newLogin();
   await openSignIn(page);
-  await askForCode(page, 'E-mail me a code', email);
+  await requestCode(page, 'E-mail me a code', email);
   await page.getByRole('textbox', { name: 'Code' }).fill('0000 0000');
   await button(page, 'Continue').click();
   await expect(page.getByRole('alert')).toContainText('wrong or has expired');
@@ -109,7 +95,7 @@ test('a forgotten password is replaced by code', async ({ page }) => {
   const { email } = await newAccount();
   const { password } = newLogin();
   await openSignIn(page);
-  await askForCode(page, 'Forgot password?', email);
+  await requestCode(page, 'Forgot password?', email);
   await enterMailedCode(page, email);
   await page.getByLabel('New password').fill(password);
   await button(page, 'Save password').click();

@@ -80,3 +80,17 @@ test('with a screen reader, a cheaper offer waits until it is asked for', async 
   fireEvent.press(screen.getByRole('button', { name: 'See new offers' }));
   expect(sellers()).toEqual(['Later', 'First']);
 });
+
+test('the free cancellation filter does not report its surcharge as zero', async () => {
+  const refundableOffer = {
+    ...offerFrom('Flexible', 240_00),
+    refundable: true,
+    cancelUntil: '2027-03-10T17:00:00Z',
+  };
+  await openPage(offerFrom('Prepaid', 200_00), refundableOffer);
+  expect(screen.getByText('€40 more')).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Free cancellation' }));
+  expect(sellers()).toEqual(['Flexible']);
+  expect(screen.queryByText('No extra')).toBeNull();
+});

@@ -64,12 +64,14 @@ function Perk({ perk, label, table, rowFor }) {
  * lowest offer. Each opens to the rate that it means.
  */
 export default function PerkCosts({ programme, ...shared }) {
+  // With this filter the lowest listed offer is refundable, so the row would always say "No extra".
+  const isRefundableOnly = shared.table.terms.refundable;
   return (
     <Card style={styles.card}>
       <Text variant="smallStrong" tone="soft" level={3}>
         Compared with the lowest offer
       </Text>
-      <Perk perk="refundable" label="Free cancellation" {...shared} />
+      {!isRefundableOnly && <Perk perk="refundable" label="Free cancellation" {...shared} />}
       <Perk perk="direct" label="Booking direct" {...shared} />
       {programme && <Perk perk="points" label={`${programme.name} points`} {...shared} />}
     </Card>
