@@ -1,17 +1,19 @@
+import { hasAny } from './roomCollections.js';
 import { KINDS, LOOSE_BEDS, PARTY_SIZES } from './roomVocabulary.js';
-import { hasAny } from './roomWords.js';
 
 // Rooms that the hotel makes up with either one large bed or two singles.
 const SIZED_CONVERTIBLES = ['king|twin', 'queen|twin'];
 const CONVERTIBLES = ['double|twin', ...SIZED_CONVERTIBLES];
 const TWO_SINGLES = ['twin', '2 single'];
 
-// For each imprecise `beds` value, the values that it most probably means, in priority order.
+// For each imprecise `beds` value, the values that it most probably means.
 const PREFERRED_BEDS = {
-  double: [['1 double', 'large-bed'], CONVERTIBLES],
-  twin: [['2 single']],
-  'large-bed': [['1 double']],
+  double: ['1 double', 'large-bed'],
+  twin: ['2 single'],
+  'large-bed': ['1 double'],
 };
+
+const isConvertible = ([first]) => CONVERTIBLES.includes(first.beds);
 
 /** Sort key: a room with a higher rank starts a group, and one with a lower rank may join it. */
 export function getBedRank({ beds }) {
@@ -30,7 +32,7 @@ function listConfigurations(convertible) {
 // The name of a room for three or more guests often states only its main bed.
 function isMainBed({ beds, words, bedrooms }, groupBeds) {
   const hasSeveralBeds = bedrooms > 1 || hasAny(words, ['family', 'connecting', ...PARTY_SIZES]);
-  const candidates = beds === 'double' || beds === 'large-bed' ? LOOSE_BEDS['large-bed'] : [beds];
+  const candidates = LOOSE_BEDS[beds === 'double' ? 'large-bed' : beds] ?? [beds];
   return hasSeveralBeds && hasAny(groupBeds.split('+'), candidates);
 }
 
@@ -45,7 +47,10 @@ export function areBedsCompatible(room, group) {
   if (groupBeds.includes('|')) return false;
   return (
     [...(LOOSE_BEDS[beds] ?? []), ...largeBedOptions].includes(groupBeds) ||
-    group.some(({ soldAs }) => soldAs.includes(beds)) ||
+    group.some(
+      (member) =>
+        member.soldAs.includes(beds) || (beds === 'double' && member.beds === 'large-bed'),
+    ) ||
     isMainBed(room, groupBeds)
   );
 }
@@ -54,16 +59,19 @@ export function areBedsCompatible(room, group) {
 export function filterByPreferredBeds({ beds }, groups) {
   // A name without beds leaves the choice open.
   if (!beds) return groups.filter(([first]) => /^(double)?$|\|/.test(first.beds));
-  const matches = [[beds], ...(PREFERRED_BEDS[beds] ?? [])].map((values) =>
-    groups.filter(([first]) => values.includes(first.beds)),
-  );
-  const soldAsSame = groups.filter((group) => group.some(({ soldAs }) => soldAs.includes(beds)));
-  return [...matches, soldAsSame].find((match) => match.length > 0) ?? [];
+  const preferences = [
+    ([first]) => first.beds === beds,
+    ([first]) => PREFERRED_BEDS[beds]?.includes(first.beds),
+    (group) => !isConvertible(group) && group.some(({ soldAs }) => soldAs.includes(beds)),
+    (group) => isConvertible(group) === (beds === 'double'),
+  ];
+  const isPreferred = preferences.find((predicate) => groups.some(predicate));
+  return isPreferred ? groups.filter(isPreferred) : [];
 }
 
 /** Whether `other`, a variant of `room`, shows that the hotel sells `group`'s beds separately. */
 export function hasBedConflict(room, other, group) {
-  if (CONVERTIBLES.includes(group[0].beds)) {
+  if (isConvertible(group)) {
     const isFixed = ({ beds }) => beds !== '' && !CONVERTIBLES.includes(beds);
     const isSameBed = areBedsCompatible(room, [other]) || areBedsCompatible(other, [room]);
     // A plain "Double" is a room for two, and guarantees no particular bed.

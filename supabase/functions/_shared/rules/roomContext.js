@@ -1,7 +1,16 @@
+import { hasAny, indexBy } from './roomCollections.js';
 import { readRoom } from './roomFacts.js';
 import { inferFacts } from './roomInference.js';
-import { BUILDINGS, CLASSES, HOUSES, KINDS, SETTINGS, WATERS } from './roomVocabulary.js';
-import { hasAny, KNOWN_WORDS, mentionsRate, plainWording } from './roomWords.js';
+import {
+  BUILDINGS,
+  CLASSES,
+  HOUSES,
+  KINDS,
+  KNOWN_WORDS,
+  SETTINGS,
+  WATERS,
+} from './roomVocabulary.js';
+import { mentionsRate, plainWording } from './roomWords.js';
 
 // Past this a name is a description, and reading on would only cost time.
 const MOST_CHARS = 300;
@@ -11,18 +20,7 @@ const SOFA = /(?:(?:with|and|,) (?:\d )?(?:\w+ )?)?sofa/g;
 /** Sellers write "ocean" and "sea" for the same water. */
 export const oneSea = (text) => text.replace('ocean', 'sea');
 
-const bare = (wording) => wording.replace(/\b(1|standard)\b|\W/g, '');
-
-export function indexBy(items, keysOf) {
-  const index = new Map();
-  for (const item of items) {
-    for (const key of keysOf(item)) {
-      if (!index.has(key)) index.set(key, []);
-      index.get(key).push(item);
-    }
-  }
-  return index;
-}
+const bare = (wording) => wording.replace(/\b(1|standard|room|with|and|or)\b|\W/g, '');
 
 function splitAtRate(name) {
   const text = name.slice(0, MOST_CHARS);

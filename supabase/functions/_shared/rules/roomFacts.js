@@ -1,14 +1,17 @@
+import { hasAny } from './roomCollections.js';
+import { parseSize } from './roomNotation.js';
 import {
   ACCESS_AIDS,
   BED_SIZES,
   BUILDINGS,
   CLASSES,
   KINDS,
+  KNOWN_WORDS,
   LOOSE_BEDS,
   SIGHTS,
   VIEW_EXTENTS,
 } from './roomVocabulary.js';
-import { hasAny, KNOWN_WORDS, plainWording, statedSize } from './roomWords.js';
+import { plainWording } from './roomWords.js';
 
 /**
  * What a seller's name says about a room. What it leaves unsaid is empty.
@@ -57,7 +60,7 @@ const PATTERNS = {
   sofa: pattern(`(?:(?:with|and|,) (?:\\d )?(${SIZE}) |\\d )?sofa`),
   bedrooms: pattern('(\\d) (?:, )?bedroom'),
   bedChoice: pattern(`${ONE_BED}(?: room)?(?: or ${ONE_BED})+`),
-  bed: pattern(`(?:(\\d) )?(${SIZE})(?: (beds?))?`),
+  bed: pattern(`(and )?(?:(\\d) )?(${SIZE})(?: (beds?))?`),
   bedCount: pattern('([12]) beds?'),
   largeBed: pattern('large-bed'),
   viewOf: pattern(`((?:${EXTENT} )?)view of((?: (?:or |and )?${OWN_WORD})+(?: tower)?)`),
@@ -72,13 +75,27 @@ const PATTERNS = {
 const unique = (items) => [...new Set(items)];
 const sizeOf = (word) => (word === 'twin' ? 'single' : word);
 
+// Wholesalers append a bed field that is coarser than the title: "Twin Room, 1 Twin Bed" has a pair
+// of beds, and "King Room, 1 Double Bed" has a king.
+function restatesTitleBed(mention, mentions) {
+  const [title, ...others] = mentions;
+  const category = { twin: 'twin', king: 'double', queen: 'double' }[title.size];
+  const isCategory = ({ count, size, isAdditional }) =>
+    count === '1' && size === category && !isAdditional;
+  return mention !== title && !title.count && others.every(isCategory);
+}
+
 function readBeds(take) {
   const [choice] = take(PATTERNS.bedChoice);
-  const mentions = take(PATTERNS.bed).map(([, count, size, noun]) => ({ count, size, noun }));
+  const mentions = take(PATTERNS.bed)
+    .map(([, link, count, size, noun]) => ({ count, size, noun, isAdditional: Boolean(link) }))
+    .filter((mention, _, all) => !restatesTitleBed(mention, all));
   const called = mentions.filter(({ count, noun }) => !count && !noun).map(({ size }) => size);
-  const bedCounts = take(PATTERNS.bedCount).map(([, count]) => (count === '2' ? 'twin' : 'double'));
+  const bedCounts = take(PATTERNS.bedCount).map(([, count]) =>
+    count === '2' || called.join() === 'twin' ? 'twin' : 'double',
+  );
 
-  // In "Double room, 2 beds" the count overrides the title.
+  // In "Double room, 2 beds" the count overrides the title, but no twin room is a double.
   const soldAs = bedCounts.length ? bedCounts : called.filter((size) => size in LOOSE_BEDS);
   const counted = mentions
     .filter(({ count, noun }) => count || noun)
@@ -103,7 +120,12 @@ function readBeds(take) {
       .join('+') ||
     ((largeBed || bedCounts.join() === 'double') && 'large-bed') ||
     unique(soldAs).sort().join('|');
-  return { beds, soldAs, isSingle: called.includes('single') || beds === '1 single' };
+  const hasOneLargeBed = LOOSE_BEDS['large-bed'].includes(beds);
+  return {
+    beds,
+    soldAs: soldAs.filter((size) => size !== 'twin' || !hasOneLargeBed),
+    isSingle: called.includes('single') || beds === '1 single',
+  };
 }
 
 function readViews(take) {
@@ -142,9 +164,9 @@ export function readRoom(name) {
   const wording = plainWording(name) || 'unspecified';
   const unbracketed = name.includes('(') ? plainWording(name.replace(BRACKETS, ',')) : wording;
   let rest = ` ${wording} `.replace(/ (?:no|without) (?!,)/g, ' no-');
-  const take = (wanted) => {
-    const found = [...rest.matchAll(wanted)];
-    rest = rest.replace(wanted, ' ,');
+  const take = (regExp) => {
+    const found = [...rest.matchAll(regExp)];
+    if (found.length > 0) rest = rest.replace(regExp, ' ,');
     return found;
   };
 
@@ -153,7 +175,7 @@ export function readRoom(name) {
   const { beds, soldAs, isSingle } = readBeds(take);
   const viewName = PATTERNS.viewName.exec(rest)?.[1] ?? '';
   rest = rest.replace(PATTERNS.extentBeforeName, ' $2 $1 $3');
-  const views = unique(readViews(take)).sort();
+  const views = rest.includes(' view ') ? unique(readViews(take)).sort() : [];
   const left = unique([...rest.split(' '), isSingle ? 'single' : '']);
   const isAccessible = left.some(
     (word) =>
@@ -170,13 +192,13 @@ export function readRoom(name) {
     unbracketed,
     words,
     aside: readAside(words, unbracketed),
-    beds: bedrooms > 1 && beds in LOOSE_BEDS ? '' : beds,
+    beds: bedrooms > 1 && (beds in LOOSE_BEDS || beds === 'double|twin') ? '' : beds,
     soldAs,
     sofa: sofas.find(Boolean) ?? (sofas.length ? 'any' : ''),
     bedrooms,
     views: views.length === 0 && left.includes('view') ? ['any'] : views,
     viewName,
     aids,
-    ...statedSize(name),
+    ...parseSize(name),
   };
 }

@@ -3,11 +3,12 @@ import {
   DWELLINGS,
   FEATURES,
   KINDS,
+  KNOWN_WORDS,
   PARTY_SIZES,
   SIGHTS,
   VIEW_EXTENTS,
 } from './roomVocabulary.js';
-import { KNOWN_WORDS, plainWording } from './roomWords.js';
+import { plainWording } from './roomWords.js';
 import { foldText } from './text.js';
 
 // Beds that read well inside a title. Any others are spelt out after it.
@@ -83,7 +84,7 @@ function nounAndBeds({ beds, bedrooms }, kinds, isDwelling) {
 export function roomLabel(room) {
   const { name, words, aside, viewName, bedrooms, sofa, aids, area, sleeps } = room;
   // A proper name gets back the accents and the number words that its seller gave it.
-  const written = name.split(/[\s,.:;*()/-]+/, 60).filter(foldText);
+  const written = name.split(/[\s,.:;*()[\]/-]+/, 60).filter(foldText);
   const titled = (word) => {
     if (word === 'run-of-house') return 'Run-of-House';
     if (/^\d+$/.test(word) && words.includes('dormitory')) return `${word}-Bed`;

@@ -1,8 +1,38 @@
+import { foldText } from './text.js';
+
+const SQUARE_FEET_PER_SQUARE_METRE = 10.764;
+
+const FLOOR_AREA =
+  /\d[\d.,\s–-]{0,12}(?:sq\.? ?(?:m|mt|mtrs?|ft|feet)\b|m2\b|㎡|(?:m|ft)²|square (?:me|f)\w+)/gi;
+const GUESTS = 'ad|adults?|ch|child|children|guests?|people|pers|persons?|pax';
+
+/** Matches "2 adults" or "sleeps 4" in folded text. */
+export const OCCUPANCY = new RegExp(
+  `\\b(?:(?:up to |max |\\d (?:or|to) )?\\d+ ?(?:${GUESTS})|(?:sleeps|capacity|max) \\d+)\\b`,
+  'g',
+);
+
 // A trailing inventory code contains a standard abbreviation and three consecutive non-vowels.
 const INVENTORY_CODE =
   /[(-] ?(?=[A-Z\d]{0,5}(?:DLX|STD|STE|DBL|TWN|KNG|TPL|QPL))(?=\w*[^\WAEIOU]{3})[A-Z\d]{4,8}\)?\s*$/;
 
 const REPLACEMENTS = [
+  [/<\/?[a-z]+ ?\/?>|&nbsp;|[™®]/gi, ' '],
+  [/\(s\)|&#0?39;|&apos;/gi, ''],
+  // A leading room quantity or sort index: "1 x Suite", "(1)Suite", "[1]Suite", "01Suite".
+  [/^[\s,]*(?:1 ?x\b|\(1\)|\[1\])(?! ?(?:bedroom|twin bed\b))/i, ''],
+  [/(?:\b0\d|^1)(?!bed|king|queen|double|twin|single)(?=[a-z]{5}|room)/i, ''],
+  // A trailing occupancy code that repeats the name: "Double Room /DB".
+  [/ \/(?:db|tw|sb|tb|qb)\b/gi, ''],
+  // A trailing season: "Suite 26/27".
+  [/\b(room|bedroom|suite|villa) (?:20)?[23]\d\/(?:20)?[23]\d\s*$/i, '$1'],
+  // Placeholders that tokenize as a furnishing and as a rate noun.
+  [FLOOR_AREA, ' sqm '],
+  [/\d+ ?(?:%|percent\b)/gi, ' discount '],
+  // Numbers in a perk: "2 complimentary drinks", "cocktails 6:30 pm", "1800 - 2000 hrs".
+  [/\b\d (?=complimentary)|\b\d[\d:.]{0,4} ?[ap]m\b|\b(?:[\d:]{4,5} ?- ?)?[\d:]{4,5} hrs\b/gi, ' '],
+  // A wholesaler's bed category, in which "1 double" gives no size.
+  [/(?:\(|\[bed ?type:? )1 double[)\]]/gi, '(double bed)'],
   // "Bedroom 1: 1 King" is an index, not a bedroom count.
   [/\b(?:bed)?room ?#? ?\d:/gi, ','],
   // "01 Bedroom"
@@ -10,12 +40,21 @@ const REPLACEMENTS = [
   // A hostel's "6 Bed Private" is its "6-Bed Room", and neither has six bedrooms.
   [/\bbed private\b(?! (?:pool|bath|balcony|terrace|garden))/gi, 'bed'],
   [/(\d)-bed room\b/gi, '$1 bed'],
-  // Any other slash is read as "or".
-  [/\ba\/c\b/gi, 'ac'],
   // "Double/Double", "King-King"
   [/\b(double|queen|king)[/-]\1\b/gi, '2 $1'],
   // "1 Double Bed or 2 Beds"
   [/\b(bed|double) or (?:2|two) beds\b/gi, '$1 or twin'],
+  // Spanish conjunctions, which could otherwise be a room's letter.
+  [/ y (?=\d)/gi, ' and '],
+  [/ o (?=\d)/gi, ' or '],
+  // A labelled field that lists perks.
+  [/\| ?amenities:?/gi, '| includes '],
+  // Any other slash is read as "or".
+  [/\ba\/c\b/gi, 'ac'],
+  [/\bw\/o\b/gi, ' without '],
+  [/\bw[/\\]/gi, ' with '],
+  [/\//g, ' or '],
+  [/&amp;|[&+]/g, ' and '],
 ];
 
 /** Rewrites notation whose meaning depends on case or punctuation, which tokenizing discards. */
@@ -26,4 +65,15 @@ export function normalizeNotation(text) {
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     withoutCode,
   );
+}
+
+/** The floor area in square metres and the occupancy that `name` states; '' where it does not. */
+export function parseSize(name) {
+  const [area] = name.match(FLOOR_AREA) ?? [];
+  const amount = parseFloat(area?.replace(/,(?=\d{3})/, ''));
+  const counts = (foldText(name).match(OCCUPANCY) ?? []).map((text) => text.match(/\d+/g).pop());
+  return {
+    area: Math.round(/f/i.test(area) ? amount / SQUARE_FEET_PER_SQUARE_METRE : amount) || '',
+    sleeps: counts.reduce((sum, count) => sum + Number(count), 0) || '',
+  };
 }

@@ -49,6 +49,13 @@ const MERGED_CASES = {
   'a suite with and without its sofa bed': ['Suite, King Bed', 'Suite, King Bed and Sofa Bed'],
   '"Double/Double" and two doubles': ['Club Double/Double', 'Club Room, 2 Double Beds'],
   '"balcony or terrace" and the only one of the two': ['King, Balcony/Terrace', 'King, Balcony'],
+  'a twin with and without "1 Twin Bed"': ['Deluxe Twin Room, 1 Twin Bed', 'Deluxe Twin'],
+  'a king with and without "1 Double Bed"': ['Deluxe King Room, 1 Double Bed', 'Deluxe King'],
+  'an uncounted double bed and a king sold as a double': [
+    'Deluxe, Double Bed',
+    'Deluxe Double Room, 1 King Bed',
+  ],
+  'four single beds and a quadruple': ['Classic Room, 4 Single Beds', 'Classic Quadruple Room'],
   "two wordings of a hostel's private room": ['6 Bed Private', '6-Bed Room'],
 };
 
@@ -74,6 +81,12 @@ const SEPARATE_CASES = {
     'Accessible King, Transfer Shower',
   ],
   'a standard double with and without a sofa bed': ['Standard Double', 'Double with Sofa Bed'],
+  'a double bed and a king bed in parallel names': ['Deluxe, Double Bed', 'Deluxe, King Bed'],
+  'a twin and a king sold as a twin': ['Deluxe Twin Room', 'TWIN DELUXE KING BED'],
+  'a name with and without a sofa bed among its furnishings': [
+    '1 KING W/SOFABD/MICROWV/FRIDGE',
+    '1 KING MICROWV/FRIDGE',
+  ],
   'a Stay Well room and its class': ['King Stay Well', 'King Room'],
   'an extra-large room and its class': ['Superior Room (Extra Large)', 'Superior Double Room'],
   'a name with and without a restriction': ['Twin - shared toilet down corridor', 'Twin Room'],
@@ -102,4 +115,35 @@ test('a double or twin never links a double to a twin', () => {
 test('a group that includes a double or twin is labelled with the choice of beds', () => {
   const [group] = groupRooms(['Comfort Twin', 'Comfort Double or Twin']);
   assert.equal(group.label, 'Comfort Double or Twin');
+});
+
+test('an unsized large bed joins the king rather than the double or twin', () => {
+  const names = ['Double room (full double bed)', 'King Room', 'Twin Room', 'Double or Twin Room'];
+  assert.deepEqual(getGroupIndexes(names), [[0, 1], [2], [3]]);
+});
+
+const CLASS_NAMES = ['Classic King', 'Deluxe King', 'Premier King'];
+const addPrefix = (prefix, names) => names.map((name) => `${prefix} ${name}`);
+
+test("a word before three classes is read as the hotel's name", () => {
+  assert.equal(groupRooms([...CLASS_NAMES, ...addPrefix('Heron', CLASS_NAMES)]).length, 3);
+});
+
+test("a word before two classes is not read as the hotel's name", () => {
+  assert.equal(groupRooms([...CLASS_NAMES, ...addPrefix('Heron', CLASS_NAMES.slice(1))]).length, 5);
+});
+
+test("a word that also names a tower is not read as the hotel's name", () => {
+  const names = [...CLASS_NAMES, ...addPrefix('Heron', CLASS_NAMES), 'Heron Tower Suite'];
+  assert.equal(groupRooms(names).length, 7);
+});
+
+test("neither of two competing prefixes is read as the hotel's name", () => {
+  const prefixed = ['Heron', 'Egret'].flatMap((prefix) => addPrefix(prefix, CLASS_NAMES));
+  assert.equal(groupRooms([...CLASS_NAMES, ...prefixed]).length, 9);
+});
+
+test('a suite named after the hotel stays apart from the plain suite', () => {
+  const names = [...CLASS_NAMES, ...addPrefix('Heron', CLASS_NAMES), 'Heron Suite', 'Suite'];
+  assert.equal(groupRooms(names).length, 5);
 });

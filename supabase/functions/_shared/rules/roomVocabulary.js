@@ -13,26 +13,35 @@ export const SPELLINGS = {
   or: list('ou, oder'),
   room: list(`rooms, rm, guest room, guest rooms, accommodation, chambre, habitacion, zimmer,
     camera, quarto, private room`),
-  bed: list('bd, size bed, sized bed, murphy bed, wall bed, lit, cama'),
-  beds: list('bds, size beds, sized beds, murphy beds, wall beds, murphy wall beds, lits, camas'),
-  bedroom: list('bedrooms, bedrm, bedrms, bdrm, bdrms, bdr, br, bhk, bedroomed'),
+  bed: list('bd, bedded, size bed, sized bed, murphy bed, wall bed, lit, cama'),
+  beds: list(
+    'bds, other beds, size beds, sized beds, murphy beds, wall beds, murphy wall beds, lits, camas',
+  ),
+  bedroom: list('bedrooms, bedrms, bdrms, bdr, br, bhk, bedroomed'),
   king: list(
     'kng, kg, kings, king size, california king, cal king, super king, extra large double',
   ),
   queen: list('qn, qun, queens, queen size'),
   double: list('dbl, dble, doubles, doble, doppia, matrimoniale, doppelzimmer, full size'),
   twin: list('twn, twins, zweibettzimmer'),
-  single: list('sgl, sngl, singles, individual, singola, einzelzimmer'),
-  triple: list('tpl, trpl, tripla'),
-  quadruple: list('quad'),
-  'king bed': list('kingbed'),
-  'queen bed': list('large double bed, double queen bed, double queen size bed, double queen size'),
+  single: list('sgl, singles, individual, individuales, singola, einzelzimmer'),
+  triple: list('tpl, tripla'),
+  quadruple: list('quad, cuadruple'),
+  'king bed': list('cama de matrimonio grande'),
+  'queen bed': list(`large double bed, double queen bed, double queen size bed, double queen size,
+    cama de matrimonio`),
+  'queen beds': list('large double beds, camas de matrimonio'),
   'double bed': list('full bed, double double bed, lit double, cama doble, letto matrimoniale'),
   'large-bed': list('full double bed, 1 large bed, one large bed, grand lit'),
-  'twin bed': list('twin or single bed, large twin bed'),
+  'twin bed': list('twin or single bed, large twin bed, twin xl bed'),
   'twin sofa': list('large twin sofa bed'),
-  'twin beds': list('twin or single beds, separate beds, lits jumeaux, lits simples'),
-  'double beds': list('full beds'),
+  'twin beds': list(
+    'twin or single beds, large twin beds, separate beds, lits jumeaux, lits simples',
+  ),
+  'double beds': list('full beds, full double beds, camas dobles'),
+  bunk: list('twin bunk, single bunk'),
+  trundle: list('twin trundle, single trundle'),
+  futon: list('futons, japanese futon, japanese futons'),
   '1 king': list('single king, 1 k'),
   '1 queen': list('single queen, 1 q'),
   '2 queen': list('double queen, queen queen, 2 q, qq'),
@@ -40,14 +49,14 @@ export const SPELLINGS = {
   '2 double': list('double double, dbl dbl, 2 d, 2 full, two full'),
   'double or twin': list('1 or 2 beds, 2 or 1 bed, one or two beds, double twin, twin double'),
   sofa: list(`sofa bed, sofa beds, sofa sleeper, sleeper sofa, pull out sofa bed, pull out sofa,
-    pull out couch, couch, sofabd`),
+    pull out couch, couch`),
 
-  standard: list('std, stnd, standart, estandar, traditional, regular'),
+  standard: list('std, standart, estandar, traditional, regular'),
   superior: list('sup, supr, superieure, superiore'),
   deluxe: list('dlx, dlux, delux'),
   executive: list('exec, exe, ejecutiva'),
   business: list('business class'),
-  classic: list('clsc, classique, clasica, classica'),
+  classic: list('classique, clasica, classica'),
   comfort: list('confort, komfort'),
   cosy: list('cozy'),
   large: list('larger'),
@@ -55,21 +64,21 @@ export const SPELLINGS = {
   economy: list('econ, economic'),
   family: list('fam, familiale, familiar'),
   junior: list('jr, jnr'),
-  suite: list('ste, suites'),
-  studio: list('studio apartment, studio suite, estudio'),
+  suite: list('ste, suit, suites, 1 room suite, one room suite'),
+  studio: list('estudio'),
   apartment: list('apt, appartement, apartamento'),
   '1 bedroom suite': list('2 room suite, two room suite'),
   'bedroom apartment': list('bed apartment, bed apt, bedroom flat'),
   villa: list('villas'),
   pavilion: list('pavillion'),
   dormitory: list('dorm'),
-  'run-of-house': list(`roh, run of the house, assigned on arrival, assigned at check in,
+  'run-of-house':
+    list(`roh, run of the house, assigned on arrival, assign on arrival, assigned at check in,
     selected at check in`),
 
-  view: list('views, vw, facing'),
-  'view of': list(
-    'views of, view on, view over, view to, overlooking, vue, vue sur, vista al, vistas al',
-  ),
+  view: list('views, vw, facing, vistas'),
+  'view of': list(`views of, view on, view over, view to, overlooking, vue, vue sur, vista al,
+    vistas al, vista a la, vistas a la`),
   'sea view': list(`sv, sea views, meerblick, vue mer, vue sur mer, vue sur la mer, vista mar,
     vista mare, vista al mar, vistas al mar`),
   'ocean view': list('ov, ocean views'),
@@ -87,19 +96,22 @@ export const SPELLINGS = {
   ocean: list('ocn'),
   city: list('ville, ciudad'),
   mountain: list('mtn, mountains'),
+  mount: list('mt'),
   garden: list('gdn, gardens, jardin'),
-  partial: list('part, limited, obstructed, reduced, restricted'),
+  partial: list('part, partly, limited, obstructed, reduced, restricted'),
   side: list('lateral'),
   'high-floor': list(
     'higher floor, high fl, high flr, high floors, higher floors, upper floor, upper floors',
   ),
   'low-floor': list('lower floor, low floors, lower floors'),
+  'ground-floor': list('grnd floor, grnd flr'),
   floor: list('floors, flr'),
-  balcony: list('balc, balcon, balconies, private balcony, full balcony'),
+  balcony: list('balc, balcon, balconies, attached balcony, private balcony, full balcony'),
   'french-balcony': list('juliet balcony, juliette balcony'),
   terrace: list('terrasse, terraza, terrazza, private terrace'),
   patio: list('private patio'),
   'private-pool': list('own pool, private swimming pool'),
+  'plunge-pool': list('private plunge pool'),
   pool: list('swimming pool'),
   overwater: [],
   // A brand of room. Without this entry, "stay" would be read as the start of a rate plan.
@@ -125,10 +137,10 @@ export const SPELLINGS = {
   accessible: list(`acc, ada, disability access, disabled access, disabled, handicap, handicapped,
     wheelchair, wheelchair access, adapted, barrier free, easy access`),
   mobility: list('reduced mobility, mobility impaired, people with reduced mobility'),
-  hearing: list('hearing impaired, communications'),
-  'roll-in-shower': list('roll in, ri shower, roll in shwr, ri shwr, ri shw'),
+  hearing: list('hearing impaired, communication, communications'),
+  'roll-in-shower': list('roll in, ri shower, rl shower, roll in shwr, ri shwr, ri shw'),
   'transfer-shower': [],
-  shower: list('shwr, walk in shower, rain shower'),
+  shower: list('walk in shower, rain shower'),
   bathtub: list('tub, soaking tub'),
   'shared-bathroom': list('shared bath, shared facilities'),
   'external-bathroom': list('private external bathroom, external private bathroom'),
@@ -138,7 +150,7 @@ export const SPELLINGS = {
 /** Classes of room. "Standard" is not among them: it says no more than naming no class. */
 export const CLASSES = list(`economy, budget, basic, classic, comfort, superior, deluxe, premium,
   premier, luxury, executive, business, club, concierge, signature, grand, royal,
-  presidential, family, corner, connecting, plus, small, compact, cosy, petite, mini, large,
+  presidential, family, corner, connecting, super, plus, small, compact, cosy, petite, mini, large,
   extra-large, spacious`);
 
 /** Classes that come with the lounge, whether or not a seller says so. */
@@ -157,9 +169,11 @@ export const KINDS = [
 export const HOUSES = list('villa, bungalow, cottage, cabin, chalet');
 
 /** Words that can end a label in place of "Room", but as often name a part of the hotel. */
-export const DWELLINGS = list('pavilion, residence, house, lodge, riad, duplex, maisonette, tent');
+export const DWELLINGS = list(
+  'pavilion, residence, house, lodge, riad, duplex, triplex, maisonette, tent',
+);
 
-export const BED_SIZES = list('king, queen, double, twin, single, bunk, futon');
+export const BED_SIZES = list('king, queen, double, twin, single, bunk, trundle, futon');
 
 /** What beds with no count or no size can turn out to be. */
 export const LOOSE_BEDS = {
@@ -170,11 +184,11 @@ export const LOOSE_BEDS = {
 
 /** Features that make another room of it. A label lists them after its comma. */
 export const FEATURES = list(`seafront, oceanfront, beachfront, lakefront, riverfront, waterfront,
-  poolside, balcony, french-balcony, terrace, patio, private-pool, pool-access, beach-access, swim-up,
-  hot-tub, bathtub, fireplace,
-  kitchen, high-floor, low-floor, top-floor, ground-floor, attic, basement, annex, interior,
-  renovated, shared-bathroom, external-bathroom, extra-bed, pet-friendly, lounge-access, no-window,
-  no-air-conditioning, smoking, accessible`);
+  poolside, balcony, french-balcony, terrace, patio, private-pool, pool-access, beach-access,
+  swim-up, plunge-pool, hot-tub, bathtub, sauna, fireplace, kitchen, high-floor, low-floor,
+  top-floor, ground-floor, attic, basement, annex, interior, renovated, shared-bathroom,
+  external-bathroom, extra-bed, pet-friendly, lounge-access, no-window, no-air-conditioning,
+  smoking, accessible`);
 
 /** How an accessible room is equipped. */
 export const ACCESS_AIDS = list(
@@ -198,3 +212,12 @@ export const SIGHTS = [
 export const SETTINGS = list('pool, beach, garden, water, lagoon, courtyard, park, city, resort');
 
 export const BUILDINGS = list('tower, wing, building');
+
+/** The words that we know to describe a room. Any other is taken as part of its own name. */
+export const KNOWN_WORDS = new Set([
+  ...['room', 'bed', 'beds', 'bedroom', 'sofa', 'large-bed', 'view', 'floor', 'standard'],
+  ...[CLASSES, KINDS, BED_SIZES, FEATURES, ACCESS_AIDS, VIEW_EXTENTS, BUILDINGS].flat(),
+]);
+
+export const isProperName = (word) =>
+  Boolean(word) && !KNOWN_WORDS.has(word) && !SIGHTS.includes(word);

@@ -4,20 +4,22 @@ import {
   getBedRank,
   hasBedConflict,
 } from './roomBeds.js';
-import { indexBy, oneSea, readHotel } from './roomContext.js';
+import { hasAny, indexBy } from './roomCollections.js';
+import { oneSea, readHotel } from './roomContext.js';
 import { roomLabel } from './roomLabel.js';
+import { normalizeProperName } from './roomSpelling.js';
 import {
   BUILDINGS,
   CLASSES,
   HOUSES,
+  isProperName,
   KINDS,
+  KNOWN_WORDS,
   LOUNGE_CLASSES,
   PARTY_SIZES,
   SETTINGS,
-  SIGHTS,
   WATERS,
 } from './roomVocabulary.js';
-import { hasAny, KNOWN_WORDS } from './roomWords.js';
 
 // What one seller may state and another leave vague, the weightiest first.
 const DETAILS = ['view', 'beds', 'ownName', 'building', 'sofa', 'equipment', 'area', 'sleeps'];
@@ -33,14 +35,13 @@ const ON_THE_SEA = ['seafront', 'oceanfront', 'beachfront'];
 /** The words of a name that tell its room from others, in a form that sellers agree on. */
 function tellingWords({ name, words, views, bedrooms }) {
   const has = (some) => hasAny(words, some);
-  const isProperName = (word) => word && !KNOWN_WORDS.has(word) && !SIGHTS.includes(word);
   const isSetting = (word) => has(BUILDINGS) || has(SETTINGS.includes(word) ? KINDS : HOUSES);
   const isRedundant = (word, at) =>
     // "Kona Tower" is also sold as "Kona", and "City Room, City View" as "Room, City View".
     (BUILDINGS.includes(word) && [words[at - 1], words[at + 1]].some(isProperName)) ||
     (views.map(oneSea).includes(oneSea(word)) && !isSetting(word)) ||
     (word === 'lounge-access' && has(LOUNGE_CLASSES)) ||
-    (word === 'suite' && has(['penthouse'])) ||
+    (['suite', 'apartment'].includes(word) && has(['penthouse', 'studio'])) ||
     (word === 'kitchen' && has(['apartment'])) ||
     (word === 'house' && has(['run-of-house'])) ||
     // Marriott describes any class above its standard one as a "Larger Guest room".
@@ -66,8 +67,8 @@ function comparable(room) {
     // Silence about any of these means "no", so they must be equal.
     essence: [keyOf(known), view !== '', Math.max(room.bedrooms, 1)].join('/'),
     view,
-    ownName: keyOf(own),
-    shortName: keyOf(own.filter((word) => !room.optional.includes(word))),
+    ownName: keyOf(own.map(normalizeProperName)),
+    shortName: keyOf(own.filter((word) => !room.optional.includes(word)).map(normalizeProperName)),
     building: keyOf(room.words.filter((word) => BUILDINGS.includes(word))),
     equipment: keyOf(room.aids.filter((aid) => aid !== 'mobility' || room.aids.length === 1)),
   };
