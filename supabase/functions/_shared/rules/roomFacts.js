@@ -165,8 +165,10 @@ export function readRoom(name) {
   const unbracketed = name.includes('(') ? plainWording(name.replace(BRACKETS, ',')) : wording;
   let rest = ` ${wording} `.replace(/ (?:no|without) (?!,)/g, ' no-');
   const take = (regExp) => {
+    // matchAll copies regExp, which costs more than this search.
+    if (rest.search(regExp) < 0) return [];
     const found = [...rest.matchAll(regExp)];
-    if (found.length > 0) rest = rest.replace(regExp, ' ,');
+    rest = rest.replace(regExp, ' ,');
     return found;
   };
 

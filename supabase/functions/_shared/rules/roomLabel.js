@@ -84,7 +84,7 @@ function nounAndBeds({ beds, bedrooms }, kinds, isDwelling) {
 export function roomLabel(room) {
   const { name, words, aside, viewName, bedrooms, sofa, aids, area, sleeps } = room;
   // A proper name gets back the accents and the number words that its seller gave it.
-  const written = name.split(/[\s,.:;*()[\]/-]+/, 60).filter(foldText);
+  const written = name.split(/[\s,.:;*()[\]/-]+/, 60);
   const titled = (word) => {
     if (word === 'run-of-house') return 'Run-of-House';
     if (/^\d+$/.test(word) && words.includes('dormitory')) return `${word}-Bed`;

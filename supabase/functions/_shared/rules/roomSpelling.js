@@ -76,15 +76,18 @@ function splitCompound(word) {
   // "Riverside" is one word, and "side" alone would be read as the extent of a view.
   if (word.endsWith('side')) return null;
   for (let index = MIN_PART_LENGTH; index <= word.length - MIN_PART_LENGTH; index += 1) {
-    const parts = [word.slice(0, index), word.slice(index)];
-    if (parts.every((part) => ROOM_WORDS.has(part)) && parts.some((part) => KNOWN_WORDS.has(part)))
-      return parts;
+    const prefix = word.slice(0, index);
+    if (!ROOM_WORDS.has(prefix)) continue;
+    const suffix = word.slice(index);
+    // Two sights, as in "Parkland", form a proper name.
+    if ((KNOWN_WORDS.has(prefix) ? ROOM_WORDS : KNOWN_WORDS).has(suffix)) return [prefix, suffix];
   }
   return null;
 }
 
 /** The vocabulary words that `word` misspells, abbreviates or concatenates; otherwise `[word]`. */
 export function correctSpelling(word) {
+  if (word.length < MIN_SKELETON_LENGTH) return [word];
   if (ROOM_WORDS.has(word) || DWELLINGS.includes(word)) return [word];
   return correctTypo(word) ?? expandAbbreviation(word) ?? splitCompound(word) ?? [word];
 }

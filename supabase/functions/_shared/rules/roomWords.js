@@ -73,8 +73,9 @@ function isAdvertising(text) {
 
 function removeAdvertising(name) {
   const [title, ...suffixes] = name.split(/ [-–—] /);
-  if (suffixes.length === 0 || !tokenizeName(title).some(isKnown)) return name;
-  return [title, ...suffixes.filter((suffix) => !isAdvertising(suffix))].join(' - ');
+  const keptSuffixes = suffixes.filter((suffix) => !isAdvertising(suffix));
+  if (keptSuffixes.length === suffixes.length || !tokenizeName(title).some(isKnown)) return name;
+  return [title, ...keptSuffixes].join(' - ');
 }
 
 const isAmenity = (token) => token === FURNISHING || token === RATE_NOUN;
