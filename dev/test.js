@@ -51,8 +51,9 @@ const STEPS = {
   },
 };
 
-// The steps of a round run side by side. Those with real deadlines get the processor to themselves.
-const ROUNDS = [['lint', 'unit', 'database'], ['component', 'bundles'], ['functions'], ['browser']];
+// Steps in one round run concurrently. `bundles` uses every core, and `functions` and `browser`
+// depend on real timeouts, so each of these runs alone.
+const ROUNDS = [['lint', 'unit', 'database', 'component'], ['bundles'], ['functions'], ['browser']];
 
 async function passes(name) {
   const started = Date.now();

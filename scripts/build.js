@@ -1,5 +1,6 @@
 // `npm run build -- [options of expo export]`: the release bundles.
 import { spawnSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { CommandError, runCommand } from './lib/command.js';
 import { expoOptions, projectInSettings } from './lib/expo.js';
 import { localStatus } from './lib/settings.js';
@@ -17,9 +18,15 @@ function runningProject() {
 await runCommand(() => {
   const project = projectInSettings() ?? runningProject();
   console.log(`Building for the Supabase project at ${project.apiUrl}.`);
-  // Hermes's compiler is missing for Arm Linux, and a native build compiles its own bundle anyway.
-  const words = ['export', '--no-bytecode', ...process.argv.slice(2)];
+  const args = [
+    'export',
+    // The Hermes compiler is unavailable on Arm Linux, and a native build compiles its own bundle.
+    '--no-bytecode',
+    // Metro's default is a single worker on a 2-core machine.
+    `--max-workers=${availableParallelism()}`,
+    ...process.argv.slice(2),
+  ];
   const { cwd, env } = expoOptions(project);
   const options = { cwd, env: { ...process.env, ...env }, stdio: 'inherit' };
-  process.exitCode = spawnSync('expo', words, options).status ?? 1;
+  process.exitCode = spawnSync('expo', args, options).status ?? 1;
 });

@@ -9,7 +9,6 @@ import { packOffers, unpackOffers } from './wire.js';
 
 const NOW = Date.parse('2027-03-01T00:00Z');
 const [EARLY, LATE] = ['2027-03-08T17:00:00Z', '2027-03-10T17:00:00Z'];
-const STAY = { checkIn: '2027-03-12', checkOut: '2027-03-14', rooms: 1, guests: 2 };
 const SOURCES = ['A', 'B', 'Direct'].map((id) => ({ id, name: id, direct: id === 'Direct' }));
 const PLAIN = {
   hotelId: '7',
