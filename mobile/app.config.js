@@ -23,6 +23,12 @@ module.exports = {
     package: APP_ID,
     // A backup would carry the session's tokens and the guest's details off the phone.
     allowBackup: false,
+    // Expo's native template requests these permissions, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: screen },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: deepest },
