@@ -30,7 +30,7 @@ create table private.hotel_names (
   folded text collate "C" not null,
   -- The name's telling words in order of spelling, which "Hotel Sacher" and "The Sacher" share.
   key text collate "C" not null,
-  -- Those words, with the city's name and id.
+  -- Those words, with the city's name and its id prefixed by "_".
   words tsvector not null,
   -- From 0 to 1: orders hotels that fit a query equally well.
   fame real not null,
@@ -40,6 +40,7 @@ create table private.hotel_names (
 );
 create index on private.hotel_names (key, fame desc);
 create index hotel_names_words on private.hotel_names using gin (words);
+create index hotel_names_popular_words on private.hotel_names using gin (words) where fame >= 0.75;
 
 -- Every word in hotel_names, against which a typo is mended.
 create table private.hotel_words (word text collate "C" primary key);

@@ -35,16 +35,24 @@ begin
     or (select keywords @@ qualifiers from public.destinations where id = destination_id);
 end $$;
 
--- Hotels with all of `wanted`, which the index finds, and of `also`, which is checked row by row.
-create function private.hotels_with_words(wanted tsquery, also tsquery) returns setof private.hit
-language plpgsql stable strict set search_path = '' as $$
+-- Returns the 10 best hotels that match `index_query` (a GIN lookup) and `row_query` (a row filter).
+-- GIN reads every match before LIMIT applies, so the small partial index is tried first. Hotels
+-- outside it have a lower `fame`, and are needed only if it has too few matches.
+create function private.find_hotels_by_words(index_query tsquery, row_query tsquery)
+returns setof private.hit language plpgsql stable strict set search_path = '' as $$
+declare
+  candidates private.hotel_names[] := array(
+    select hotel from private.hotel_names hotel
+    where fame >= 0.75 and words @@ index_query and ts_match_vq(words, row_query) limit 300);
 begin
+  if cardinality(candidates) < 20 then
+    candidates := array(
+      select hotel from private.hotel_names hotel
+      where words @@ index_query and ts_match_vq(words, row_query) limit 300);
+  end if;
   return query
   select 'hotel-' || hotel_id, (2.3 + fame - length(words) / 20.0)::real as score
-  from (
-    select * from private.hotel_names where words @@ wanted and ts_match_vq(words, also) limit 300
-  ) named
-  order by score desc, hotel_id limit 10;
+  from unnest(candidates) order by score desc, hotel_id limit 10;
 end $$;
 
 create function private.find_hotels(typed text, hotel_key text, hotel_words text[])
@@ -64,7 +72,7 @@ begin
   from (select * from private.hotel_names where key = hotel_key order by fame desc limit 100) named
   order by score desc, hotel_id limit 10;
 
-  return query select * from private.hotels_with_words(indexed, private.all_words(hotel_words));
+  return query select * from private.find_hotels_by_words(indexed, private.all_words(hotel_words));
 end $$;
 
 -- "hilton cologne" finds a hotel whose words say "koln".
@@ -77,10 +85,10 @@ begin
   return query
   select hotel.*
   from (
-    select destination_id::tsquery from private.destination_names
+    select ('_' || destination_id)::tsquery from private.destination_names
     where name = reading.name and destination_id like 'city-%' and named is not null
     order by whole_score desc limit 1
-  ) city (word), private.hotels_with_words(city.word, named) hotel;
+  ) city (word), private.find_hotels_by_words(city.word, named) hotel;
 end $$;
 
 -- Every text that one slip makes of `typed`: a letter dropped, swapped, changed or added.
@@ -136,7 +144,7 @@ begin
   from unnest(hotel_words) typed, private.near_spellings(typed) spellings,
     lateral (select exists (select from private.hotel_words where word = typed) as known) listed
   where 'hotel' <> all (spellings) and (known or spellings <> '{}');
-  return query select id, (score - 0.5)::real from private.hotels_with_words(mended, mended);
+  return query select id, (score - 0.5)::real from private.find_hotels_by_words(mended, mended);
 end $$;
 
 -- The last resort: well-known names within two slips.
@@ -150,7 +158,7 @@ begin
       then extensions.levenshtein_less_equal(name, typed, 2) <= 2 end;
 end $$;
 
-revoke all on function private.all_words, private.find_destinations, private.hotels_with_words,
+revoke all on function private.all_words, private.find_destinations, private.find_hotels_by_words,
   private.find_hotels, private.find_hotels_in_city, private.near_spellings,
   private.mend_destinations, private.mend_hotels, private.guess_destinations
   from public, anon, authenticated;

@@ -123,6 +123,12 @@ test('a brand and a city find that brand there, in any order, language or spelli
   }
 });
 
+test('the word "city" does not match the city id stored with each hotel', async () => {
+  const hotels = (await results('hilton city')).filter(({ kind }) => kind === 'hotel');
+  assert.ok(hotels.length > 0);
+  for (const { name, cityName } of hotels) assert.match(`${name} ${cityName}`, /city/i);
+});
+
 test('hotels do not crowd out destinations', async () => {
   for (const q of ['london', 'park', 'grand']) {
     const found = await results(q);

@@ -96,7 +96,8 @@ export function destinationTerms(destination, region) {
 export function hotelTerms({ name, stars }, city) {
   const folded = foldName(name);
   const key = hotelKey(folded);
-  const cityWords = city ? [city.id, ...tellingWords(foldName(city.name))] : [];
+  // Queries never contain "_", so the prefix "cit" cannot match every hotel's city id.
+  const cityWords = city ? [`_${city.id}`, ...tellingWords(foldName(city.name))] : [];
   return {
     folded,
     key,
