@@ -8,6 +8,7 @@ import {
   KINDS,
   KNOWN_WORDS,
   SETTINGS,
+  SIGHTS,
   WATERS,
 } from './roomVocabulary.js';
 import { mentionsRate, plainWording } from './roomWords.js';
@@ -76,6 +77,8 @@ function withImpliedView(room, hotelViews) {
     (word) => hotelViews.has(extent + oneSea(word)) && !settings.includes(oneSea(word)),
   );
   if (!sight) return room;
+  // In a name with no known class, an unknown word is probably the class, as in "Prestige Double".
+  if (!SIGHTS.includes(sight) && !hasAny(words, CLASSES)) return room;
   return {
     ...room,
     words: words.filter((word) => word !== sight && word !== 'partial'),

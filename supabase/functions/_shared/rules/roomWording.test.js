@@ -35,6 +35,7 @@ for (const [description, names] of Object.entries(MERGED_CASES)) {
 }
 
 const SEPARATE_CASES = {
+  'a view after an unknown class name': ['Prestige View Double', 'Prestige Double'],
   'a bed count joined to its size': ['2Queen Room', 'Queen Room'],
   'a season that is a proper name': ['Summer Suite', 'Suite'],
   'a proper name after two furnishings': ['King, Fridge & Microwave, Picasso', 'King Room'],

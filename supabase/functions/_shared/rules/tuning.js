@@ -12,7 +12,13 @@ import { matchHotel } from './results.js';
 const FEW_MATCHES = 10;
 
 // Any budget matches more if stretched far enough, so a round is tried only if the last gave nothing.
-const STRETCH_ROUNDS = [[1.05, 1.1, 1.15, 1.2, 1.25], [1.35, 1.5], [1.75, 2], [2.5, 3], [4, 5]];
+const STRETCH_ROUNDS = [
+  [1.05, 1.1, 1.15, 1.2, 1.25],
+  [1.35, 1.5],
+  [1.75, 2],
+  [2.5, 3],
+  [4, 5],
+];
 
 const roundFigure = (amount) => Math.round(Number(amount.toPrecision(2)));
 
@@ -21,7 +27,10 @@ function budgetChanges({ budgetMin, budgetMax }, stretches) {
     (edge ? stretches : [])
       .map((stretch) => roundFigure(edge * stretch ** direction))
       .map((subject) => ({ kind, subject, answers: { [name]: subject } }));
-  return [...moves('lower', 'budgetMin', budgetMin, -1), ...moves('raise', 'budgetMax', budgetMax, 1)];
+  return [
+    ...moves('lower', 'budgetMin', budgetMin, -1),
+    ...moves('raise', 'budgetMax', budgetMax, 1),
+  ];
 }
 
 const listChanges = ({ amenities, loyaltyProgramIds }, programmes) => [
@@ -32,7 +41,11 @@ const listChanges = ({ amenities, loyaltyProgramIds }, programmes) => [
   })),
   ...programmes
     .filter(({ id }) => !loyaltyProgramIds.includes(id))
-    .map(({ id, name }) => ({ kind: 'join', subject: name, answers: { loyaltyProgramIds: [...loyaltyProgramIds, id] } })),
+    .map(({ id, name }) => ({
+      kind: 'join',
+      subject: name,
+      answers: { loyaltyProgramIds: [...loyaltyProgramIds, id] },
+    })),
 ];
 
 /** How many rows carry "Matches you". */
