@@ -9,7 +9,7 @@ const POSSIBLY_HELD = 'An amount may still be held on your card. Our team has be
  * Why a try at booking ended, by a booking's `failure` or an error's code. An error brings its
  * own message. `next` is where to go if this offer cannot simply be tried again.
  */
-const SETBACKS = {
+const PROBLEM_NOTICES = {
   declined: { title: 'Your card was declined', message: `${NOT_CHARGED} Try another card.` },
   payment_failed: { title: "The payment didn't go through", message: NOT_CHARGED },
   abandoned: { title: 'Payment not finished', message: NOT_CHARGED, tone: 'link' },
@@ -34,11 +34,11 @@ const SETBACKS = {
 export const hasUnreleasedHold = ({ needsSupport }) => needsSupport === 'hold_not_released';
 
 /** @returns {{ title: string, message: string, tone: string, next?: 'offers' | 'trips' | 'signIn' }} */
-export const setbackOf = ({ code, message, needsSupport }) => ({
+export const getProblemNotice = ({ code, message, needsSupport }) => ({
   title: "That didn't work",
   message,
   tone: 'bad',
-  ...SETBACKS[code],
+  ...PROBLEM_NOTICES[code],
   ...(hasUnreleasedHold({ needsSupport }) && { message: POSSIBLY_HELD }),
 });
 
@@ -57,7 +57,7 @@ function refundWords({ settled, needsSupport, amount, currency }) {
 }
 
 function formatFailureMessage(booking) {
-  const { title } = setbackOf({ code: booking.failure });
+  const { title } = getProblemNotice({ code: booking.failure });
   return `${title}. ${hasUnreleasedHold(booking) ? POSSIBLY_HELD : NOT_CHARGED}`;
 }
 

@@ -47,7 +47,7 @@ export function countdownWords(trip, now) {
 export const roomLabel = ({ room }) => groupRooms([room])[0].label;
 
 /** "12–15 Mar 2027" */
-export const datesWithYear = (stay, options) => formatDates(stay, { ...options, year: true });
+export const formatDatesWithYear = (stay, options) => formatDates(stay, { ...options, year: true });
 
 /** The route of a trip's hotel, which asks the sellers afresh for the same stay. */
 export const offersRoute = ({ hotel, stay }) => ({
@@ -60,7 +60,7 @@ export const bookingMessage = ({ hotel, stay, offer, seller, confirmationCode })
   [
     hotel.name,
     hotel.address,
-    datesWithYear(stay, { weekdays: true }),
+    formatDatesWithYear(stay, { weekdays: true }),
     `${roomLabel(offer)} · ${formatParty(stay)}`,
     `Confirmation code ${confirmationCode} (${seller.name})`,
   ]

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import useOnline from '../../hooks/useOnline';
 import { forgetAccount } from '../../stores/account';
 import { beginCheckout, useCheckoutStore } from '../../stores/checkout';
-import { payWords, setbackOf } from '../../utils/bookingWords';
+import { payWords, getProblemNotice } from '../../utils/bookingWords';
 import { offersRoute } from '../../utils/trips';
 import { Button, Icon, Notice, Row, Text } from '../ui';
 
@@ -12,7 +12,7 @@ export default function PayFooter({ draft, now, onPay }) {
   const router = useRouter();
   const online = useOnline();
   const { phase, problem } = useCheckoutStore();
-  const setback = problem && setbackOf(problem);
+  const notice = problem && getProblemNotice(problem);
   // With an offer in hand and nobody signed in, the route leads to Sign-in and back.
   const signInAgain = () => {
     forgetAccount();
@@ -27,9 +27,9 @@ export default function PayFooter({ draft, now, onPay }) {
 
   return (
     <>
-      {setback && <Notice tone={setback.tone} title={setback.title} message={setback.message} />}
-      <Button busy={phase !== 'editing'} {...actions[setback?.next ?? 'pay']} />
-      {!setback && (
+      {notice && <Notice tone={notice.tone} title={notice.title} message={notice.message} />}
+      <Button busy={phase !== 'editing'} {...actions[notice?.next ?? 'pay']} />
+      {!notice && (
         <Row gap="xs" style={styles.note}>
           <Icon name={online ? 'lock-closed' : 'cloud-offline'} size={12} tone="soft" />
           <Text variant="caption" tone="soft">

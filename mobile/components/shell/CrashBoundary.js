@@ -17,7 +17,7 @@ class CrashBoundary extends Component {
 
   retry = () => this.setState({ crashed: false });
 
-  goHome = () => {
+  navigateToSearch = () => {
     // `dismissTo('/')` is a no-op when the failed screen is a tab, because no screen is stacked.
     if (router.canDismiss()) router.dismissAll();
     router.navigate('/');
@@ -34,7 +34,7 @@ class CrashBoundary extends Component {
           title="Something went wrong"
           message="That was our fault. Your trips and preferences are safe."
         >
-          <Button title="Back to Search" onPress={this.goHome} />
+          <Button title="Back to Search" onPress={this.navigateToSearch} />
           <Button variant="outline" title="Try again" onPress={this.retry} />
         </EmptyState>
       </Screen>

@@ -5,7 +5,7 @@ import { announce } from '../../stores/messages';
 import { cancelBooking, refreshTrips } from '../../stores/trips';
 import { standingOf } from '../../utils/bookingWords';
 import { formatMoney } from '../../utils/money';
-import { datesWithYear } from '../../utils/trips';
+import { formatDatesWithYear } from '../../utils/trips';
 import { Button, Dialog, Notice } from '../ui';
 
 /** The Cancel button, and the dialog that states the refund before anything is done. */
@@ -38,7 +38,7 @@ export default function CancelBooking({ booking }) {
         onClose={close}
         icon="arrow-undo"
         title={`Cancel and get ${formatMoney(booking.amount, booking.currency)} back?`}
-        message={`All that you paid returns to your card. You give up your stay at ${booking.hotel.name} on ${datesWithYear(booking.stay)}, and this can't be undone.`}
+        message={`All that you paid returns to your card. You give up your stay at ${booking.hotel.name} on ${formatDatesWithYear(booking.stay)}, and this can't be undone.`}
         actions={
           <>
             <Button

@@ -1,6 +1,6 @@
 import { showSellerPage } from '../../stores/trips';
 import { formatTotal } from '../../utils/money';
-import { datesWithYear } from '../../utils/trips';
+import { formatDatesWithYear } from '../../utils/trips';
 import { Card, Icon, Row, Tag } from '../ui';
 import HotelLine from './HotelLine';
 
@@ -10,7 +10,7 @@ export default function HandoffCard({ handoff: { hotel, stay, offer, seller } })
     <Card testID="handoff" onPress={() => showSellerPage(offer)}>
       <HotelLine
         hotel={hotel}
-        caption={`${datesWithYear(stay)}\nSeen at ${formatTotal(offer)}`}
+        caption={`${formatDatesWithYear(stay)}\nSeen at ${formatTotal(offer)}`}
         trailing={<Icon name="open-outline" size={18} />}
       >
         <Row>

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { datesWithYear } from '../../utils/trips';
+import { formatDatesWithYear } from '../../utils/trips';
 import { Card, Icon, Row } from '../ui';
 import HotelLine from './HotelLine';
 import StatusTag from './StatusTag';
@@ -11,7 +11,7 @@ export default function PastCard({ booking }) {
     <Card testID="trip" onPress={() => router.push(`/trip/${booking.id}`)}>
       <HotelLine
         hotel={booking.hotel}
-        caption={`${datesWithYear(booking.stay)} · ${booking.seller.name}`}
+        caption={`${formatDatesWithYear(booking.stay)} · ${booking.seller.name}`}
         trailing={<Icon name="chevron-forward" size={18} tone="soft" />}
       >
         <Row>

@@ -6,7 +6,7 @@ import useShare from '../../hooks/useShare';
 import { hasUnreleasedHold } from '../../utils/bookingWords';
 import { formatDeadline } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
-import { datesWithYear, roomLabel } from '../../utils/trips';
+import { formatDatesWithYear, roomLabel } from '../../utils/trips';
 import { formatParty } from '../../utils/words';
 import { Column, Divider, Fact, IconButton, Row, Text } from '../ui';
 import BookingCover from './BookingCover';
@@ -30,7 +30,7 @@ function factsOf(booking, now) {
     cancelled: [sum('Paid', booking.amount), sum('Refund', booking.amount)],
     failed: [hasUnreleasedHold(booking) ? sum('Still to release', booking.amount) : sum('Paid', 0)],
   };
-  const stay = { label: 'Stay', value: datesWithYear(booking.stay, { weekdays: true }) };
+  const stay = { label: 'Stay', value: formatDatesWithYear(booking.stay, { weekdays: true }) };
   return [stay, ...byStatus[booking.status]];
 }
 

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import { formatMoney } from '../../utils/money';
-import { countdownWords, datesWithYear } from '../../utils/trips';
+import { countdownWords, formatDatesWithYear } from '../../utils/trips';
 import { formatParty } from '../../utils/words';
 import { Column, Divider, Row, Text } from '../ui';
 import BookingCover from './BookingCover';
@@ -18,7 +18,7 @@ export default function UpcomingCard({ booking, now }) {
         </Text>
         <Text variant="heading">{hotel.name}</Text>
         <Text variant="small" tone="soft">
-          {`${datesWithYear(stay)} · ${formatParty(stay)}`}
+          {`${formatDatesWithYear(stay)} · ${formatParty(stay)}`}
         </Text>
       </Column>
       <Divider />
