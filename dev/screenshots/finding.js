@@ -8,22 +8,24 @@ import {
   searchComplete,
 } from '../../tests/browser/support/results.js';
 import { chooseAreas, chooseDates, searchButton } from '../../tests/browser/support/searchForm.js';
-import { startWithProfile } from '../../tests/browser/support/test.js';
+import { expect, startWithProfile } from '../../tests/browser/support/test.js';
 import { steer } from '../../tests/support/sellers.js';
 import { stayIn } from '../../tests/support/stays.js';
 import { LOYAL_TRAVELLER, RUPIAH_TRAVELLER } from './travellers.js';
 
-const ZOOM_ANIMATION_MS = 500;
+const ZOOM_RETRY_OPTIONS = { intervals: [500], timeout: 20_000 };
 
 const scrollTo = (target) => target.evaluate((node) => node.scrollIntoView({ block: 'center' }));
 
 /** Zooms the results map in until a single hotel's pin is visible, and selects that pin. */
 async function selectHotelPin(page) {
   const hotelPin = button(page, /match score \d+, Matches you$/).first();
-  while (!(await hotelPin.isVisible())) {
-    await page.getByTestId('map-pin').first().dispatchEvent('click');
-    await page.waitForTimeout(ZOOM_ANIMATION_MS);
-  }
+  const zoomUnlessVisible = async () => {
+    const isVisible = await hotelPin.isVisible();
+    if (!isVisible) await page.getByTestId('map-pin').first().dispatchEvent('click');
+    return isVisible;
+  };
+  await expect.poll(zoomUnlessVisible, ZOOM_RETRY_OPTIONS).toBe(true);
   await hotelPin.dispatchEvent('click');
 }
 

@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getGroupIndexes } from '../../../../tests/support/rooms.js';
 import { groupRooms } from './rooms.js';
-
-const getGroupIndexes = (names) =>
-  groupRooms(names)
-    .map((group) => group.names.map((name) => names.indexOf(name)).sort())
-    .sort();
 
 const MERGED_CASES = {
   'a plain double and the only king': ['Deluxe Double Room', 'Deluxe Room, 1 King Bed'],
@@ -109,7 +105,7 @@ for (const [description, names] of Object.entries(SEPARATE_CASES)) {
 
 test('a double or twin never links a double to a twin', () => {
   const names = ['Double or Twin Room', 'Double Room', 'Twin Room'];
-  assert.deepEqual(getGroupIndexes(names), [[0, 1], [2]]);
+  assert.deepEqual(getGroupIndexes(...names), [[0, 1], [2]]);
 });
 
 test('a group that includes a double or twin is labelled with the choice of beds', () => {
@@ -119,7 +115,7 @@ test('a group that includes a double or twin is labelled with the choice of beds
 
 test('an unsized large bed joins the king rather than the double or twin', () => {
   const names = ['Double room (full double bed)', 'King Room', 'Twin Room', 'Double or Twin Room'];
-  assert.deepEqual(getGroupIndexes(names), [[0, 1], [2], [3]]);
+  assert.deepEqual(getGroupIndexes(...names), [[0, 1], [2], [3]]);
 });
 
 const CLASS_NAMES = ['Classic King', 'Deluxe King', 'Premier King'];

@@ -5,12 +5,8 @@ import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { forAll } from '../../../../tests/support/property.js';
 import { NEEDS_PUBLIC_DATA, publicFile } from '../../../../tests/support/publicData.js';
+import { getGroupIndexes } from '../../../../tests/support/rooms.js';
 import { groupRooms } from './rooms.js';
-
-const grouped = (...names) =>
-  groupRooms(names)
-    .map((group) => group.names.map((name) => names.indexOf(name)).sort())
-    .sort();
 
 const ONE_ROOM = {
   'Superior Queen': ['Superior Room, 1 Queen Bed', 'SUPERIOR QUEEN - Room Only'],
@@ -129,28 +125,41 @@ for (const names of ALL_DIFFERENT) {
 
 test('beds tell two rooms of one class apart', () => {
   assert.deepEqual(
-    grouped('Superior Room, 1 Queen Bed', 'SUPERIOR QUEEN - Room Only', 'Superior, Two Twin Beds'),
+    getGroupIndexes(
+      'Superior Room, 1 Queen Bed',
+      'SUPERIOR QUEEN - Room Only',
+      'Superior, Two Twin Beds',
+    ),
     [[0, 1], [2]],
   );
 });
 
 test('a vague name joins a fuller one only where the hotel has no other that fits', () => {
-  assert.deepEqual(grouped('Deluxe Room', 'Deluxe King'), [[0, 1]]);
-  assert.deepEqual(grouped('Deluxe Room', 'Deluxe King', 'Deluxe Twin'), [[0], [1], [2]]);
-  assert.deepEqual(grouped('King with a view', 'Sea View'), [[0, 1]]);
-  assert.deepEqual(grouped('King with a view', 'Sea View', 'Garden View'), [[0], [1], [2]]);
+  assert.deepEqual(getGroupIndexes('Deluxe Room', 'Deluxe King'), [[0, 1]]);
+  assert.deepEqual(getGroupIndexes('Deluxe Room', 'Deluxe King', 'Deluxe Twin'), [[0], [1], [2]]);
+  assert.deepEqual(getGroupIndexes('King with a view', 'Sea View'), [[0, 1]]);
+  assert.deepEqual(getGroupIndexes('King with a view', 'Sea View', 'Garden View'), [[0], [1], [2]]);
 });
 
 test('a vague view or bed stays apart where a room with other beds puts it in doubt', () => {
-  assert.equal(grouped('King with a view', 'King, Garden View', 'Twin, Sea View').length, 3);
-  assert.equal(grouped('Double room (full double bed)', 'King Room', 'Queen Room').length, 3);
-  assert.equal(grouped('Double room (full double bed)', 'Queen Room', '2 Queen Beds').length, 3);
+  assert.equal(
+    getGroupIndexes('King with a view', 'King, Garden View', 'Twin, Sea View').length,
+    3,
+  );
+  assert.equal(
+    getGroupIndexes('Double room (full double bed)', 'King Room', 'Queen Room').length,
+    3,
+  );
+  assert.equal(
+    getGroupIndexes('Double room (full double bed)', 'Queen Room', '2 Queen Beds').length,
+    3,
+  );
 });
 
 test("an ending that follows several classes of room is a rate plan's name", () => {
   const rooms = ['Classic King', 'Deluxe King', 'Deluxe Twin'];
   const onPlan = rooms.map((room) => `${room} - Wren Circle flexible - WCF`);
-  assert.deepEqual(grouped(...rooms, ...onPlan), [
+  assert.deepEqual(getGroupIndexes(...rooms, ...onPlan), [
     [0, 3],
     [1, 4],
     [2, 5],
@@ -158,7 +167,7 @@ test("an ending that follows several classes of room is a rate plan's name", () 
 
   const beds = ['King', 'Queen', 'Twin'];
   const ofOneClass = beds.map((bed) => `${bed} - Prestige non refundable`);
-  assert.equal(grouped(...beds, ...ofOneClass).length, 6);
+  assert.equal(getGroupIndexes(...beds, ...ofOneClass).length, 6);
 });
 
 test('a label claims no view that its seller did not', () => {
